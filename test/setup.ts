@@ -1,0 +1,27 @@
+import 'react-native-gesture-handler/jestSetup';
+// Registers its own mock of Reanimated, which the one below must replace.
+import 'expo-router/testing-library';
+
+jest.mock('react-native-reanimated', () => {
+  const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...reanimatedMock,
+    makeMutable: reanimatedMock.useSharedValue,
+    useReducedMotion: () => false,
+  };
+});
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// FlashList renders only the items that fit its measured viewport, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 5000 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 80 }),
+  };
+});
