@@ -70,7 +70,7 @@ module.exports = defineConfig([
               ['constants', 'lib', 'types'],
               ['app', 'components', 'contexts', 'hooks'],
             ),
-            forbidImports('components/ui', ['lib/api/schema.d.ts', 'lib/api/types.ts']),
+            forbidImports('components/ui', ['lib/api/schema.d.ts']),
             forbidImports(
               ['AppRoot.tsx', 'app', 'components', 'contexts', 'hooks'],
               ['lib/device'],

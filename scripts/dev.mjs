@@ -67,6 +67,9 @@ function getDeviceSetup(platform) {
     appCommand: `expo ${subcommand} --port ${appPort}`,
     appEnvironment: {
       API_BASE_URL: `http://${host}:${apiPort}`,
+      APP_VARIANT: 'development',
+      GOOGLE_SERVICES_JSON: 'dev/firebase/google-services.json',
+      GOOGLE_SERVICE_INFO_PLIST: 'dev/firebase/GoogleService-Info.plist',
     },
     instructions: `Open http://${host}:${appPort} in Saff's development build on the phone`,
   };
