@@ -1,0 +1,1 @@
+"""Reads a mosque's timetable spreadsheet and applies it to the schedule."""
