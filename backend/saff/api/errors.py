@@ -1,7 +1,5 @@
 """Maps every exception to a JSON `ErrorBody`."""
 
-import traceback
-
 import structlog
 from flask import Flask, Response
 from pydantic import ValidationError
@@ -11,6 +9,7 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from saff.api.schemas.errors import ErrorBody
 from saff.core.errors import DomainError, ErrorCode, FieldErrorReason
+from saff.logs import describe_error
 
 logger = structlog.get_logger()
 
@@ -92,12 +91,7 @@ def handle_database_outage(error: Exception) -> Response:
 
 
 def handle_unexpected_error(error: Exception) -> Response:
-    # An exception's message can quote personal data, so only its type and stack are logged.
-    logger.error(
-        "unexpected_error",
-        error_type=type(error).__name__,
-        stack="".join(traceback.format_tb(error.__traceback__)),
-    )
+    logger.error("unexpected_error", **describe_error(error))
     return handle_domain_error(DomainError(ErrorCode.INTERNAL_ERROR, "Unexpected server error."))
 
 

@@ -95,7 +95,7 @@ class DocumentBuilder:
 
     def build_operation(self, rule: Rule, view: View) -> JsonObject:
         request_content = self.build_request_content(view)
-        operation = {
+        operation: JsonObject = {
             "operationId": to_camel(view.handler.__name__),
             "tags": [rule.endpoint.partition(".")[0]],
             "description": inspect.getdoc(view.handler),

@@ -1,0 +1,75 @@
+from collections.abc import Mapping
+from dataclasses import replace
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Connection, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from saff.core import queries, reservation_changes, reservation_store
+from saff.core.enums import LIVE_STATUSES, ReservationStatus
+from saff.core.models import Mosque, PrayerSession, Reservation, SignInCode, User
+from saff.core.records import UserRecord
+from saff.core.search import build_sort_name
+
+
+def get_or_create_user(connection: Connection, email: str, now: datetime) -> UserRecord:
+    connection.execute(insert(User).values(email=email, created_at=now).on_conflict_do_nothing())
+    # The key-share lock keeps the account from being deleted while the caller refers to it.
+    statement = (
+        select(*queries.USER_COLUMNS)
+        .where(User.email == email)
+        .with_for_update(read=True, key_share=True)
+    )
+    return UserRecord(*queries.require_row(connection.execute(statement).first(), "user"))
+
+
+def lock_booked_sessions(connection: Connection, user_id: UUID) -> list[UUID]:
+    session_ids = select(Reservation.session_id).where(Reservation.user_id == user_id)
+    return list(queries.lock_sessions(connection, PrayerSession.id.in_(session_ids)))
+
+
+def update_profile(
+    connection: Connection, user: UserRecord, changes: Mapping[str, Any]
+) -> UserRecord:
+    updated = replace(user, **changes)
+    if changes:
+        connection.execute(update(User).where(User.id == user.id).values(**changes))
+    if updated.display_name != user.display_name:
+        session_ids = lock_booked_sessions(connection, user.id)
+        reservation_store.update_reservations(
+            connection,
+            session_ids,
+            Reservation.user_id == user.id,
+            display_name=updated.display_name,
+            sort_name=build_sort_name(updated.display_name),
+        )
+    return updated
+
+
+def delete_account(connection: Connection, user: UserRecord, now: datetime) -> None:
+    """Cancel future reservations, anonymize all of them, and delete the user with its tokens."""
+    connection.execute(
+        update(Mosque).where(Mosque.requester_id == user.id).values(requester_id=None)
+    )
+    session_ids = lock_booked_sessions(connection, user.id)
+    is_own = Reservation.user_id == user.id
+    for reservation in queries.find_reservations(
+        connection, is_own, Reservation.status.in_(LIVE_STATUSES)
+    ):
+        if reservation.status is ReservationStatus.WAITLISTED or now < reservation.session.locks_at:
+            reservation_changes.release_reservation(connection, reservation, now)
+    reservation_store.update_reservations(
+        connection,
+        session_ids,
+        is_own,
+        user_id=None,
+        display_name=None,
+        sort_name="",
+        attendee_note="",
+        idempotency_key=None,
+        reminder_due_at=None,
+    )
+    connection.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    connection.execute(delete(User).where(User.id == user.id))

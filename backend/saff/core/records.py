@@ -138,7 +138,9 @@ class ReservationRecord:
     status: ReservationStatus
     code: str
     waitlist_order: int | None
+    idempotency_key: str | None
     request_fingerprint: str
+    reminder_due_at: dt.datetime | None
     created_at: dt.datetime
     updated_at: dt.datetime
     checked_in_at: dt.datetime | None

@@ -1,0 +1,94 @@
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Connection, bindparam, func, select, tuple_
+
+from saff.core.codes import normalize_code
+from saff.core.enums import ACTIVE_STATUSES, ReservationStatus
+from saff.core.models import PrayerSession, Reservation
+from saff.core.paging import NAME_CURSOR, Page, build_page, decode_cursor
+from saff.core.queries import IS_RESERVED, IS_WAITLISTED, RESERVATION_COLUMNS, require_row
+from saff.core.records import ReservationRecord, SessionRecord
+from saff.core.search import build_sort_name, match_all_words
+
+PAGE_SIZE = 100
+# Shorter queries would match codes by chance while a name is being typed.
+MIN_CODE_QUERY_LENGTH = 4
+
+
+class RosterTotals(NamedTuple):
+    capacity: int
+    booked_spots: int
+    spots_left: int
+    revision: int
+    checked_in_spots: int
+    expected_spots: int
+    waitlisted_spots: int
+    active_reservation_count: int
+    waitlisted_count: int
+    reservation_count: int
+
+
+def sum_spots(condition: ColumnElement[bool]) -> ColumnElement[int]:
+    return func.coalesce(func.sum(Reservation.spots).filter(condition), 0)
+
+
+GET_TOTALS = (
+    select(
+        PrayerSession.capacity,
+        PrayerSession.booked_spots,
+        PrayerSession.capacity - PrayerSession.booked_spots,
+        PrayerSession.revision,
+        sum_spots(Reservation.status == ReservationStatus.CHECKED_IN),
+        sum_spots(IS_RESERVED),
+        sum_spots(IS_WAITLISTED),
+        func.count().filter(Reservation.status.in_(ACTIVE_STATUSES)),
+        func.count().filter(IS_WAITLISTED),
+        func.count(Reservation.id),
+    )
+    .outerjoin_from(PrayerSession, Reservation)
+    .where(PrayerSession.id == bindparam("session_id"))
+    .group_by(PrayerSession.id)
+)
+LIST_ENTRIES = (
+    select(*RESERVATION_COLUMNS)
+    .where(Reservation.session_id == bindparam("session_id"))
+    .order_by(Reservation.sort_name, Reservation.id)
+)
+
+
+def get_totals(connection: Connection, session_id: UUID) -> RosterTotals:
+    row = connection.execute(GET_TOTALS, {"session_id": session_id}).first()
+    return RosterTotals(*require_row(row, "session"))
+
+
+def match_name_or_code(query: str) -> ColumnElement[bool]:
+    condition = match_all_words(Reservation.sort_name, query)
+    code = normalize_code(query)
+    if len(code) >= MIN_CODE_QUERY_LENGTH:
+        condition |= Reservation.code.startswith(code) & Reservation.waitlist_order.is_(None)
+    return condition
+
+
+def find_entries(
+    connection: Connection,
+    session: SessionRecord,
+    *conditions: ColumnElement[bool],
+    limit: int | None = None,
+) -> list[ReservationRecord]:
+    statement = LIST_ENTRIES.where(*conditions).limit(limit)
+    rows = connection.execute(statement, {"session_id": session.id})
+    return [ReservationRecord(*(*row, session)) for row in rows]
+
+
+def list_entries(
+    connection: Connection, session: SessionRecord, query: str, cursor: str | None
+) -> Page[ReservationRecord]:
+    condition = match_name_or_code(query)
+    if cursor is not None:
+        last_key = decode_cursor(cursor, NAME_CURSOR)
+        condition &= tuple_(Reservation.sort_name, Reservation.id) > last_key
+    entries = find_entries(connection, session, condition, limit=PAGE_SIZE + 1)
+    return build_page(
+        entries, PAGE_SIZE, lambda entry: (build_sort_name(entry.display_name), entry.id)
+    )

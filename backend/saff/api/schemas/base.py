@@ -91,7 +91,7 @@ MULTILINE = AfterValidator(reject_non_whitespace_control_characters)
 
 # A field that can be left out, which reads as None, but cannot be null.
 Omittable = Annotated[
-    T | None, GetPydanticSchema(lambda source, handler: dict(handler(source))["schema"])  # type: ignore[arg-type, return-value]
+    T | None, GetPydanticSchema(lambda source, handler: dict(handler(source))["schema"])
 ]
 
 Email = Annotated[

@@ -1,0 +1,26 @@
+"""Read by gunicorn from the working directory. WEB_CONCURRENCY sets the number of workers."""
+
+import os
+
+from saff.config import ListenSettings, load_settings
+from saff.core.database import POOL_SIZE
+
+_listen = load_settings(ListenSettings)
+bind = (
+    f"[{_listen.host}]:{_listen.port}" if ":" in _listen.host else f"{_listen.host}:{_listen.port}"
+)
+
+# Each thread uses one database connection, and PostgreSQL allows 100 by default.
+workers = int(os.environ.get("WEB_CONCURRENCY") or min(os.cpu_count() or 1, 8))
+worker_class = "gthread"
+threads = POOL_SIZE
+
+# Invalid settings stop the master process. The pool connects lazily, so no connection is forked.
+preload_app = True
+
+timeout = 30
+graceful_timeout = 30
+keepalive = 5
+
+# gunicorn's access log would record query strings; the application writes its own.
+accesslog = None

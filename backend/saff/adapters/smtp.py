@@ -1,0 +1,62 @@
+import smtplib
+import ssl
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+from threading import BoundedSemaphore
+
+from saff.config import SmtpSecurity, SmtpSettings
+from saff.core.services import DeliveryError
+
+# Shorter than the app's 10-second request timeout.
+TIMEOUT_SECONDS = 5.0
+# Half of a gunicorn worker's threads, so that a stalled SMTP server cannot stop bookings.
+MAX_CONCURRENT_SENDS = 4
+
+
+class SmtpEmailSender:
+    def __init__(self, settings: SmtpSettings, timeout_seconds: float = TIMEOUT_SECONDS) -> None:
+        self._settings = settings
+        self._timeout_seconds = timeout_seconds
+        self._tls_context = ssl.create_default_context()
+        self._send_slots = BoundedSemaphore(MAX_CONCURRENT_SENDS)
+
+    def send(self, to: str, subject: str, body: str) -> None:
+        message = self._build_message(to, subject, body)
+        if not self._send_slots.acquire(blocking=False):
+            raise DeliveryError(f"{MAX_CONCURRENT_SENDS} SMTP sends are already in progress.")
+        try:
+            self._transmit(message, to)
+        except OSError as error:
+            # The text of an SMTP error can quote the recipient's address.
+            raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}.") from error
+        finally:
+            self._send_slots.release()
+
+    def _build_message(self, to: str, subject: str, body: str) -> EmailMessage:
+        sender_domain = parseaddr(self._settings.mail_from)[1].rpartition("@")[2]
+        message = EmailMessage()
+        message["From"] = self._settings.mail_from
+        message["To"] = to
+        message["Subject"] = subject
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=sender_domain)
+        message["Auto-Submitted"] = "auto-generated"
+        message.set_content(body, cte="quoted-printable")
+        return message
+
+    def _connect(self) -> smtplib.SMTP:
+        host, port = self._settings.smtp_host, self._settings.get_smtp_port()
+        if self._settings.smtp_security is SmtpSecurity.TLS:
+            return smtplib.SMTP_SSL(
+                host, port, timeout=self._timeout_seconds, context=self._tls_context
+            )
+        return smtplib.SMTP(host, port, timeout=self._timeout_seconds)
+
+    def _transmit(self, message: EmailMessage, to: str) -> None:
+        settings = self._settings
+        with self._connect() as client:
+            if settings.smtp_security is SmtpSecurity.STARTTLS:
+                client.starttls(context=self._tls_context)
+            if settings.smtp_username:
+                client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+            client.send_message(message, to_addrs=[to])

@@ -1,0 +1,25 @@
+import unicodedata
+
+from sqlalchemy import ColumnElement, and_, true
+from sqlalchemy.orm import QueryableAttribute
+
+# Decomposition can lengthen text 18-fold, and a B-tree entry is limited to about 2,700 bytes.
+MAX_SORT_NAME_LENGTH = 200
+# Phone keyboards type typographic apostrophes; the Arabic tatweel only stretches a word.
+EQUIVALENT_CHARACTERS = str.maketrans({"’": "'", "‘": "'", "ـ": None})
+
+
+def normalize_text(text: str) -> str:
+    """Fold case, and remove combining marks in any script."""
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(EQUIVALENT_CHARACTERS)
+    return "".join(char for char in decomposed if not unicodedata.category(char).startswith("M"))
+
+
+def build_sort_name(name: str | None) -> str:
+    return normalize_text(name or "")[:MAX_SORT_NAME_LENGTH]
+
+
+def match_all_words(column: QueryableAttribute[str], query: str) -> ColumnElement[bool]:
+    """Match a normalized column that contains every word of `query`, in any order."""
+    words = normalize_text(query).split()
+    return and_(true(), *(column.contains(word, autoescape=True) for word in words))
