@@ -1,0 +1,15 @@
+import { enGB } from 'date-fns/locale/en-GB';
+
+import { en } from '@/constants/locales/en';
+
+/** `name` is the language's own name, which is never translated. */
+export const languages = {
+  en: { name: 'English', translation: en, dateLocale: enGB },
+};
+
+export type LanguageCode = keyof typeof languages;
+
+export const DEFAULT_LANGUAGE: LanguageCode = 'en';
+
+export const isLanguageCode = (code: unknown): code is LanguageCode =>
+  typeof code === 'string' && Object.hasOwn(languages, code);
