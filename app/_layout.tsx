@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { AppStack } from '@/components/navigation/AppStack';
+import { AuthProvider, useAuth } from '@/contexts/AuthContext';
+import { ClockProvider } from '@/contexts/ClockContext';
+import { PreferencesProvider } from '@/contexts/PreferencesContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { useStartupState } from '@/hooks/useStartupState';
+
+void SplashScreen.preventAutoHideAsync();
+
+const RootStack = () => {
+  const { isSignedIn } = useAuth();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <AppStack>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </AppStack>
+  );
+};
+
+export default function RootLayout() {
+  const startupState = useStartupState();
+
+  return (
+    startupState && (
+      <KeyboardProvider>
+        <PreferencesProvider initialPreferences={startupState.preferences}>
+          <ClockProvider>
+            <QueryClientProvider client={startupState.queryClient}>
+              <AuthProvider initialCredentials={startupState.credentials}>
+                <ToastProvider>
+                  <RootStack />
+                </ToastProvider>
+              </AuthProvider>
+            </QueryClientProvider>
+          </ClockProvider>
+        </PreferencesProvider>
+      </KeyboardProvider>
+    )
+  );
+}

@@ -1,0 +1,155 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Sky } from '@/components/brand/Sky';
+import { Countdown } from '@/components/mosques/Countdown';
+import { DateStrip } from '@/components/mosques/DateStrip';
+import { SessionRow } from '@/components/mosques/SessionRow';
+import { Screen, useBottomPadding } from '@/components/navigation/Screen';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { OfflineBanner } from '@/components/network/OfflineBanner';
+import { QueryFallback } from '@/components/network/QueryFallback';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+import { useClock, useClockSelector } from '@/contexts/ClockContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRefetchAt } from '@/hooks/useRefetchAt';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useShareTimes } from '@/hooks/useSharing';
+import { useTimetable } from '@/hooks/useTimetable';
+import type { Mosque } from '@/lib/api/schema';
+import { getZoneLabel, joinDetails } from '@/lib/format';
+import { BOOKABLE_DAY_COUNT, getMosqueToday, listDates } from '@/lib/localDate';
+import { findNextSession, prayerSkies, selectDaySessions } from '@/lib/timetable';
+
+const SKY_HEIGHT = 400;
+/** Holds the countdown's height while the timetable loads, so that the rows do not jump. */
+const HERO_MIN_HEIGHT = 144;
+
+interface MosqueTimetableProps {
+  mosque: Mosque;
+}
+
+export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
+  const { t } = useTranslation();
+  const { formatDate, formatHijriDate } = useFormatter();
+  const clock = useClock();
+  const query = useTimetable(mosque.id);
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useBottomPadding(false);
+  const shareTimes = useShareTimes(mosque);
+  const [chosenDate, setChosenDate] = useState('');
+  useRefetchAt(mosque.todayEndsAt, query.refetch);
+
+  const sessions = query.data ?? [];
+  const today = useClockSelector((now) => getMosqueToday(mosque, now));
+  const nextSessionId = useClockSelector((now) => findNextSession(sessions, now)?.id);
+  const nextSession = sessions.find(({ id }) => id === nextSessionId);
+  const date = chosenDate > today ? chosenDate : today;
+  const daySessions = selectDaySessions(sessions, date, today, clock.getTime());
+  const zoneLabel = daySessions[0] && getZoneLabel(daySessions[0]);
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.hero}>
+        {nextSession && <Countdown session={nextSession} />}
+        {query.data && !nextSession && (
+          <AppText variant="titleLight" color="textOnSky" isCentered>
+            {t('timetable.noUpcomingTimes')}
+          </AppText>
+        )}
+        <AppText variant="subhead" color="textOnSky" isCentered>
+          {joinDetails(formatDate(date, 'long'), formatHijriDate(date, mosque.hijriOffsetDays))}
+        </AppText>
+      </View>
+      <DateStrip
+        dates={listDates(today, BOOKABLE_DAY_COUNT)}
+        today={today}
+        selectedDate={date}
+        onSelect={setChosenDate}
+      />
+      <OfflineBanner query={query} />
+      {mosque.status !== 'approved' && (
+        <Notice tone="accent" message={t('errors.MOSQUE_UNAVAILABLE')} />
+      )}
+    </View>
+  );
+
+  const emptyState = (
+    <EmptyState
+      icon="calendar-outline"
+      title={t('timetable.emptyTitle')}
+      message={t('timetable.emptyMessage')}
+      action={
+        nextSession && {
+          label: t('timetable.showNextDay', { date: formatDate(nextSession.date, 'long') }),
+          onPress: () => setChosenDate(nextSession.date),
+        }
+      }
+    />
+  );
+
+  return (
+    <Screen
+      backdrop={<Sky name={prayerSkies[nextSession?.prayer ?? 'other']} height={SKY_HEIGHT} />}
+    >
+      <ScreenHeader
+        title={mosque.name}
+        subtitle={mosque.addressText}
+        subtitleColor="textOnSky"
+        action={
+          daySessions[0] && {
+            icon: 'share-outline',
+            label: t('timetable.share'),
+            onPress: () => shareTimes(date, daySessions),
+          }
+        }
+      />
+      <FlashList
+        data={daySessions}
+        keyExtractor={(session) => session.id}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === daySessions.length - 1}>
+            <SessionRow session={item} />
+          </RowGroupItem>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          query.data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={<SkeletonRows hasTile={false} />} />
+          )
+        }
+        ListFooterComponent={
+          zoneLabel ? (
+            <AppText variant="footnote" color="textSecondary" isCentered style={styles.footnote}>
+              {t('timetable.timeZone', { zoneLabel, timezone: mosque.timezone })}
+            </AppText>
+          ) : null
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  hero: {
+    minHeight: HERO_MIN_HEIGHT,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
+  footnote: { padding: spacing.md },
+});

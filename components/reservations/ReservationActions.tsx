@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { WriteButton } from '@/components/network/WriteButton';
+import { CancelSheet } from '@/components/reservations/CancelSheet';
+import { ChangeSpotsSheet } from '@/components/reservations/ChangeSpotsSheet';
+import { CheckInAction } from '@/components/reservations/CheckInAction';
+import { SwitchTimeSheet } from '@/components/reservations/SwitchTimeSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { sizes, spacing } from '@/constants/theme';
+import { useClock, useClockSelector } from '@/contexts/ClockContext';
+import { useTimetable } from '@/hooks/useTimetable';
+import type { Reservation } from '@/lib/api/schema';
+import { hasPassed } from '@/lib/clock';
+import { isActive, listAlternativeSessions } from '@/lib/reservations';
+
+interface ReservationActionsProps {
+  reservation: Reservation;
+}
+
+export const ReservationActions = ({ reservation }: ReservationActionsProps) => {
+  const { t } = useTranslation();
+  const clock = useClock();
+  const { status, session, mosque } = reservation;
+  const { data: sessions = [] } = useTimetable(mosque.id);
+  const [openSheet, setOpenSheet] = useState<'change' | 'switch' | 'cancel' | null>(null);
+  const isLocked = useClockSelector((now) => hasPassed(session.locksAt, now));
+  const hasAlternatives = useClockSelector(
+    (now) => listAlternativeSessions(reservation, sessions, now).length > 0,
+  );
+  const canSwitch = status === 'reserved' && !isLocked && hasAlternatives;
+  const sheetProps = { reservation, onClose: () => setOpenSheet(null) };
+  const buttonProps = { isCompact: canSwitch, isDisabled: isLocked, style: styles.button };
+
+  return (
+    <>
+      {isActive(reservation) ? (
+        <>
+          <CheckInAction reservation={reservation} />
+          <View style={styles.buttons}>
+            <WriteButton
+              {...buttonProps}
+              variant="outlined"
+              label={t('reservations.change.action')}
+              onPress={() => setOpenSheet('change')}
+            />
+            {canSwitch && (
+              <WriteButton
+                {...buttonProps}
+                variant="outlined"
+                label={t('reservations.switch.action')}
+                onPress={() => setOpenSheet('switch')}
+              />
+            )}
+            <WriteButton
+              {...buttonProps}
+              variant="dangerOutlined"
+              label={t('reservations.cancel.action')}
+              onPress={() => setOpenSheet('cancel')}
+            />
+          </View>
+          {isLocked && (
+            <AppText variant="footnote" color="textSecondary" isCentered>
+              {t('reservations.locked')}
+            </AppText>
+          )}
+        </>
+      ) : (
+        <Button
+          label={t('reservations.seeTimes')}
+          onPress={() => router.dismissTo(`/mosque/${mosque.id}`)}
+        />
+      )}
+      {status === 'waitlisted' && (
+        <WriteButton
+          variant="dangerOutlined"
+          label={t('reservations.leave.action')}
+          onPress={() => setOpenSheet('cancel')}
+        />
+      )}
+      {openSheet === 'change' && <ChangeSpotsSheet {...sheetProps} />}
+      {openSheet === 'cancel' && <CancelSheet {...sheetProps} />}
+      {openSheet === 'switch' && (
+        <SwitchTimeSheet
+          {...sheetProps}
+          alternatives={listAlternativeSessions(reservation, sessions, clock.getTime())}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, minHeight: sizes.control, paddingHorizontal: spacing.xs },
+});

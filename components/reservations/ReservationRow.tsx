@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StatusChip } from '@/components/reservations/StatusChip';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
+import { Tile } from '@/components/ui/Tile';
+import { sizes, spacing } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Reservation } from '@/lib/api/schema';
+import { joinDetails } from '@/lib/format';
+
+interface ReservationRowProps {
+  reservation: Reservation;
+}
+
+export const ReservationRow = ({ reservation }: ReservationRowProps) => {
+  const { t } = useTranslation();
+  const { formatDate, formatSessionTime } = useFormatter();
+  const { id, session, mosque, spots, status, waitlistPosition } = reservation;
+
+  return (
+    <Row
+      leading={
+        <Tile accessible aria-label={formatDate(session.date, 'long')} style={styles.date}>
+          <AppText variant="overline" color="textSecondary">
+            {formatDate(session.date, 'weekdayShort')}
+          </AppText>
+          <AppText variant="titleSmall">{formatDate(session.date, 'dayOfMonth')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDate(session.date, 'month')}
+          </AppText>
+        </Tile>
+      }
+      title={joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session))}
+      subtitle={joinDetails(mosque.name, t('common.spots', { count: spots }))}
+      onPress={() => router.push(`/reservation/${id}`)}
+    >
+      <StatusChip status={status} waitlistPosition={waitlistPosition} style={styles.chip} />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  date: { minWidth: sizes.control, padding: spacing.xs, paddingTop: spacing.sm },
+  chip: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { languages } from '@/constants/locales';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { createFormatter, type Formatter } from '@/lib/format';
+
+export const useFormatter = (): Formatter => {
+  const { t } = useTranslation();
+  const { language, is24Hour } = usePreferences();
+
+  return useMemo(
+    () => createFormatter(t, languages[language].dateLocale, is24Hour),
+    [t, language, is24Hour],
+  );
+};

@@ -1,0 +1,74 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApiClient } from '@/contexts/AuthContext';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { usePosition } from '@/hooks/usePosition';
+import { useRefetchAt } from '@/hooks/useRefetchAt';
+import { getMosque, listMosques } from '@/lib/api/mosques';
+import { cursorPaging, flattenPages } from '@/lib/api/paging';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Mosque, MosquePage } from '@/lib/api/schema';
+
+export const useMosqueList = (searchText: string) => {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const position = usePosition();
+  const isOffline = useIsOffline();
+
+  // The position is not in the key: keys are stored on the device, and coordinates never are.
+  const query = useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: queryKeys.mosqueList(searchText),
+    queryFn: ({ pageParam: cursor }) =>
+      listMosques(client, { q: searchText || undefined, cursor, ...position }),
+    select: flattenPages,
+    enabled: position !== undefined,
+    placeholderData: isOffline ? undefined : keepPreviousData,
+  });
+
+  useEffect(() => {
+    if (position !== undefined) {
+      void queryClient.invalidateQueries(
+        { queryKey: queryKeys.mosqueLists },
+        { cancelRefetch: false },
+      );
+    }
+  }, [position, queryClient]);
+
+  const startTimes = query.data?.flatMap(({ nextSession }) => nextSession?.startsAt ?? []);
+  useRefetchAt(position === undefined ? undefined : startTimes?.sort()[0], query.refetch);
+
+  return query;
+};
+
+const findListedMosque = (queryClient: QueryClient, mosqueId: string) => {
+  const lists = queryClient.getQueriesData<InfiniteData<MosquePage>>({
+    queryKey: queryKeys.mosqueLists,
+  });
+  for (const [queryKey, data] of lists) {
+    const mosque = data && flattenPages(data).find(({ id }) => id === mosqueId);
+    if (mosque) {
+      return { mosque, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
+    }
+  }
+};
+
+export const useMosque = (mosqueId: string) => {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+
+  return useQuery<Mosque>({
+    queryKey: queryKeys.mosque(mosqueId),
+    queryFn: () => getMosque(client, mosqueId),
+    initialData: () => findListedMosque(queryClient, mosqueId)?.mosque,
+    initialDataUpdatedAt: () => findListedMosque(queryClient, mosqueId)?.updatedAt,
+  });
+};

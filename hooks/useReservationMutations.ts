@@ -1,0 +1,117 @@
+import {
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { useApiClient } from '@/contexts/AuthContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { usePermission } from '@/hooks/usePermission';
+import { queryKeys } from '@/lib/api/queryKeys';
+import {
+  cancelReservation,
+  checkInReservation,
+  createReservation,
+  joinWaitlist,
+  updateReservation,
+} from '@/lib/api/reservations';
+import type {
+  Reservation,
+  ReservationCreate,
+  ReservationPage,
+  ReservationUpdate,
+} from '@/lib/api/schema';
+import { playHaptic } from '@/lib/haptics';
+import { PositionError } from '@/lib/positionError';
+
+/** Puts the saved reservation on the first page. Screens sort the list themselves. */
+const cacheReservation = (queryClient: QueryClient, reservation: Reservation) => {
+  queryClient.setQueryData<InfiniteData<ReservationPage>>(queryKeys.reservationList, (data) => {
+    const { pages, pageParams } = data ?? {
+      pages: [{ items: [], nextCursor: null }],
+      pageParams: [undefined],
+    };
+    return {
+      pageParams,
+      pages: pages.map(({ items, nextCursor }, index) => {
+        const otherItems = items.filter(({ id }) => id !== reservation.id);
+        return { items: index === 0 ? [reservation, ...otherItems] : otherItems, nextCursor };
+      }),
+    };
+  });
+};
+
+/** Refetches after a failure too: a refusal or a timeout means that the cache may be wrong. */
+const useReservationMutation = <Variables = void>(
+  mutationFn: (variables: Variables) => Promise<Reservation>,
+) => {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn,
+    onSuccess: (reservation) => {
+      playHaptic('success');
+      cacheReservation(queryClient, reservation);
+    },
+    onError: () => playHaptic('error'),
+    onSettled: () => {
+      for (const queryKey of [
+        queryKeys.reservations,
+        queryKeys.timetables,
+        queryKeys.mosqueLists,
+      ]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+};
+
+export interface BookingRequest {
+  body: ReservationCreate;
+  isWaitlist: boolean;
+  idempotencyKey: string;
+}
+
+export const useCreateReservation = () => {
+  const client = useApiClient();
+
+  return useReservationMutation(({ body, isWaitlist, idempotencyKey }: BookingRequest) =>
+    (isWaitlist ? joinWaitlist : createReservation)(client, body, idempotencyKey),
+  );
+};
+
+export const useUpdateReservation = (reservationId: string) => {
+  const client = useApiClient();
+
+  return useReservationMutation((changes: ReservationUpdate) =>
+    updateReservation(client, reservationId, changes),
+  );
+};
+
+export const useCancelReservation = (reservationId: string) => {
+  const client = useApiClient();
+
+  return useReservationMutation(() => cancelReservation(client, reservationId));
+};
+
+/** Rejects with a `PositionError` when the device cannot prove where it is. */
+export const useSelfCheckIn = ({ id, mosque }: Reservation) => {
+  const client = useApiClient();
+  const { location } = useServices();
+  const permission = usePermission('location');
+
+  return useReservationMutation(async () => {
+    if ((await permission.request()) !== 'granted') {
+      throw new PositionError('denied');
+    }
+    const position = await location.getPosition('precise');
+    if (!position) {
+      throw new PositionError('unavailable');
+    }
+    if (position.accuracyM !== null && position.accuracyM > mosque.checkInRadiusM) {
+      throw new PositionError('inaccurate');
+    }
+    return checkInReservation(client, id, { lat: position.lat, lng: position.lng });
+  });
+};

@@ -1,0 +1,18 @@
+// Hermes has no Intl.PluralRules, which i18next reads when it initializes.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { languages, type LanguageCode } from '@/constants/locales';
+
+export const createI18n = (language: LanguageCode): i18n => {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation: languages[language].translation } },
+    initAsync: false,
+    // React Native renders text, not markup, so there is nothing to escape.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+};
