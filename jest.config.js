@@ -1,3 +1,6 @@
+// The phone's time zone in every test.
+process.env.TZ = 'UTC';
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

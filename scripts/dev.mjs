@@ -3,35 +3,34 @@
 //   node scripts/dev.mjs                    browser preview
 //   node scripts/dev.mjs --device           Metro for an installed development build
 //   node scripts/dev.mjs --device android   also compiles and installs that build (or `ios`)
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import { concurrently } from 'concurrently';
-
 const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
-const PYTHON = '.venv/bin/python';
+const PYTHON = path.join(BACKEND_DIRECTORY, '.venv/bin/python');
+const EXPO = path.join(ROOT_DIRECTORY, 'node_modules/.bin/expo');
 const POLL_INTERVAL_MS = 300;
+const SHUTDOWN_GRACE_MS = 3000;
 
 const apiPort = process.env.PORT ?? '8000';
 const appPort = process.env.APP_PORT ?? '8081';
-const databaseUrl = process.env.DATABASE_URL ?? 'postgresql:///saff_dev';
+const children = new Set();
 
 function exitWithError(message) {
   console.error(message);
   process.exit(1);
 }
 
-function runPython(source, ...args) {
-  return spawnSync(PYTHON, ['-c', source, ...args], { cwd: BACKEND_DIRECTORY, encoding: 'utf8' });
-}
-
 function checkPythonPackages() {
-  if (runPython('import alembic, flask, flask_cors, psycopg, sqlalchemy').status === 0) return;
+  const { status } = spawnSync(PYTHON, ['-c', 'import alembic, flask_cors, psycopg, sqlalchemy'], {
+    cwd: BACKEND_DIRECTORY,
+  });
+  if (status === 0) return;
   exitWithError(
     "The server's packages are missing. Run: python3 -m venv backend/.venv && backend/.venv/bin/pip install -r backend/requirements-dev.lock",
   );
@@ -50,7 +49,7 @@ function getLocalNetworkAddress() {
 function getPreviewSetup() {
   return {
     serverHost: '127.0.0.1',
-    appCommand: `expo start dev --localhost --port ${appPort}`,
+    expoArgs: ['start', 'dev', '--localhost'],
     appEnvironment: { EXPO_PUBLIC_API_BASE_URL: `http://127.0.0.1:${apiPort}` },
     instructions: `Open Saff at http://localhost:${appPort}`,
   };
@@ -61,10 +60,9 @@ function getDeviceSetup(platform) {
     exitWithError(`Unknown platform "${platform}". Expected android or ios.`);
   }
   const host = getLocalNetworkAddress();
-  const subcommand = platform ? `run:${platform} --device` : 'start --dev-client';
   return {
     serverHost: '0.0.0.0',
-    appCommand: `expo ${subcommand} --port ${appPort}`,
+    expoArgs: platform ? [`run:${platform}`, '--device'] : ['start', '--dev-client'],
     appEnvironment: {
       API_BASE_URL: `http://${host}:${apiPort}`,
       APP_VARIANT: 'development',
@@ -73,6 +71,24 @@ function getDeviceSetup(platform) {
     },
     instructions: `Open http://${host}:${appPort} in Saff's development build on the phone`,
   };
+}
+
+/** Ctrl-C signals the children directly, and a second signal would interrupt their shutdown. */
+function stopChildren() {
+  setTimeout(() => children.forEach((child) => child.kill()), SHUTDOWN_GRACE_MS);
+}
+
+/** Starts a process on this terminal. Its exit stops the other one, and then this script. */
+function startChild(command, args, cwd, environment) {
+  const env = { ...process.env, ...environment };
+  const child = spawn(command, args, { cwd, env, stdio: 'inherit' });
+  children.add(child);
+  child.on('exit', (code) => {
+    children.delete(child);
+    process.exitCode ??= code ?? 0;
+    if (children.size === 0) process.exit();
+    stopChildren();
+  });
 }
 
 async function waitUntilResponding(url) {
@@ -91,23 +107,12 @@ const { values, positionals } = parseArgs({
 const setup = values.device ? getDeviceSetup(positionals[0]) : getPreviewSetup();
 
 checkPythonPackages();
+process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
 
-const { result } = concurrently(
-  [
-    {
-      command: `${PYTHON} -m dev`,
-      cwd: BACKEND_DIRECTORY,
-      env: { HOST: setup.serverHost, PORT: apiPort, DATABASE_URL: databaseUrl },
-    },
-    { command: setup.appCommand, cwd: ROOT_DIRECTORY, env: setup.appEnvironment },
-  ],
-  { raw: true, killOthersOn: ['failure', 'success'], successCondition: 'first' },
-);
-result.then(
-  () => process.exit(0),
-  () => process.exit(1),
-);
-
+// The server starts first, so that its message about PostgreSQL is the only output on failure.
+startChild(PYTHON, ['-m', 'dev'], BACKEND_DIRECTORY, { HOST: setup.serverHost, PORT: apiPort });
 await waitUntilResponding(`http://127.0.0.1:${apiPort}/health`);
+
+startChild(EXPO, [...setup.expoArgs, '--port', appPort], ROOT_DIRECTORY, setup.appEnvironment);
 await waitUntilResponding(`http://localhost:${appPort}/status`);
-console.log(`\n${setup.instructions}\nSign-in codes are printed here. Ctrl-C stops everything.\n`);
+console.log(`\n${setup.instructions}\nPress Ctrl-C to stop the server and the app.\n`);
