@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAuth } from '@/contexts/AuthContext';
-import { getMe, updateMe } from '@/lib/api/me';
+import { deleteMe, getMe, listMosqueRequests, updateMe } from '@/lib/api/me';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { UserUpdate } from '@/lib/api/schema';
 
@@ -20,5 +20,25 @@ export const useUpdateMe = () => {
     onSuccess: (user) => {
       queryClient.setQueryData(queryKeys.me, user);
     },
+  });
+};
+
+export const useDeleteMe = () => {
+  const { client, clearSignIn } = useAuth();
+
+  return useMutation({
+    mutationFn: async () => {
+      await deleteMe(client);
+      await clearSignIn();
+    },
+  });
+};
+
+export const useMosqueRequests = () => {
+  const { client } = useAuth();
+
+  return useQuery({
+    queryKey: queryKeys.mosqueRequests,
+    queryFn: () => listMosqueRequests(client),
   });
 };

@@ -32,7 +32,7 @@ export const CodeInput = ({ value, error, onChange }: CodeInputProps) => {
   };
 
   return (
-    <Field label={t('auth.codeLabel')} error={error}>
+    <Field label={t('auth.codeLabel')} hint={t('auth.codeHint')} error={error}>
       <View>
         <View aria-hidden style={[styles.boxes, { flexDirection }]}>
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (

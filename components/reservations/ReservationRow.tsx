@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { StatusChip } from '@/components/reservations/StatusChip';
 import { AppText } from '@/components/ui/AppText';
+import { ChipRow } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
 import { sizes, spacing } from '@/constants/theme';
@@ -37,12 +38,13 @@ export const ReservationRow = ({ reservation }: ReservationRowProps) => {
       subtitle={joinDetails(mosque.name, t('common.spots', { count: spots }))}
       onPress={() => router.push(`/reservation/${id}`)}
     >
-      <StatusChip status={status} waitlistPosition={waitlistPosition} style={styles.chip} />
+      <ChipRow>
+        <StatusChip status={status} waitlistPosition={waitlistPosition} />
+      </ChipRow>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
   date: { minWidth: sizes.control, padding: spacing.xs, paddingTop: spacing.sm },
-  chip: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

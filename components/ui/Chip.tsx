@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -27,6 +28,13 @@ export const Chip = ({ label, icon, tone, style }: ChipProps) => {
   );
 };
 
+interface ChipRowProps {
+  children: ReactNode;
+}
+
+/** Lays chips out at their own width, under the text of a row. */
+export const ChipRow = ({ children }: ChipRowProps) => <View style={styles.row}>{children}</View>;
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -37,4 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
 });

@@ -12,6 +12,7 @@ export const queryKeys = {
   reservation: (reservationId: string) => ['reservations', 'detail', reservationId],
   /** The prefix of every staff query. These are never stored on the device. */
   admin: ['admin'],
+  mosqueRequests: ['admin', 'mosque-requests'],
   permission: (serviceName: string) => ['permission', serviceName],
   position: ['position'],
 };

@@ -7,6 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { sizes } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useMe } from '@/hooks/useMe';
+import { isStaff } from '@/lib/roles';
 
 const createTabOptions = (
   title: string,
@@ -39,6 +41,7 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { data: user } = useMe();
 
   return (
     <Tabs
@@ -59,6 +62,10 @@ export default function TabsLayout() {
         name="reservations"
         options={createTabOptions(t('reservations.title'), 'ticket')}
       />
+      <Tabs.Protected guard={isStaff(user)}>
+        <Tabs.Screen name="admin" options={createTabOptions(t('admin.title'), 'key')} />
+      </Tabs.Protected>
+      <Tabs.Screen name="settings" options={createTabOptions(t('settings.title'), 'settings')} />
     </Tabs>
   );
 }
