@@ -12,7 +12,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onViewableItemsChanged'
 > {
   query: QueryStatus & {
     hasNextPage: boolean;
