@@ -47,7 +47,8 @@ MAX_REPORTED_FIELDS = 20
 
 
 def get_field_reason(details: ErrorDetails) -> FieldErrorReason:
-    if details["input"] in (None, ""):
+    value = details["input"]
+    if value is None or (isinstance(value, str) and not value.strip()):
         return FieldErrorReason.REQUIRED
     return REASON_BY_PYDANTIC_TYPE.get(details["type"], FieldErrorReason.INVALID)
 

@@ -140,7 +140,8 @@ def send_next_email(services: Services) -> bool:
         envelope = build_envelope(connection, claim, now)
 
     retry_at = None
-    if envelope is not None:
+    # A session can be cancelled after its start; that e-mail gets one attempt.
+    if envelope is not None and not claim.created_at < envelope.retry_until <= now:
         try:
             services.email_sender.send(envelope.user.email, *envelope.message)
         except DeliveryError as error:

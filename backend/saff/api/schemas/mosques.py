@@ -61,7 +61,7 @@ class Mosque(MosqueSummary):
     zone_label: str
 
     @classmethod
-    def from_record(cls, mosque: MosqueRecord, now: dt.datetime, **extra_fields: object) -> Self:
+    def from_record(cls, mosque: MosqueRecord, now: dt.datetime, /, **extra_fields: object) -> Self:
         local_now = now.astimezone(mosque.zone)
         return cls.model_validate(
             {
