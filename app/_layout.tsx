@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -10,6 +9,8 @@ import { ClockProvider } from '@/contexts/ClockContext';
 import { PreferencesProvider } from '@/contexts/PreferencesContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useStartupState } from '@/hooks/useStartupState';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -37,13 +38,13 @@ export default function RootLayout() {
       <KeyboardProvider>
         <PreferencesProvider initialPreferences={startupState.preferences}>
           <ClockProvider>
-            <QueryClientProvider client={startupState.queryClient}>
-              <AuthProvider initialCredentials={startupState.credentials}>
+            
+              <AuthProvider initialState={startupState.authState} offlineCache={startupState.offlineCache}>
                 <ToastProvider>
                   <RootStack />
                 </ToastProvider>
               </AuthProvider>
-            </QueryClientProvider>
+            
           </ClockProvider>
         </PreferencesProvider>
       </KeyboardProvider>

@@ -22,6 +22,7 @@ import type {
   ReservationPage,
   ReservationUpdate,
 } from '@/lib/api/schema';
+import { invalidateBookingQueries } from '@/lib/cache/invalidation';
 import { playHaptic } from '@/lib/haptics';
 import { PositionError } from '@/lib/positionError';
 
@@ -55,15 +56,7 @@ const useReservationMutation = <Variables = void>(
       cacheReservation(queryClient, reservation);
     },
     onError: () => playHaptic('error'),
-    onSettled: () => {
-      for (const queryKey of [
-        queryKeys.reservations,
-        queryKeys.timetables,
-        queryKeys.mosqueLists,
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-    },
+    onSettled: () => invalidateBookingQueries(queryClient),
   });
 };
 

@@ -1,19 +1,19 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { fontAssets } from '@/constants/typography';
+import type { AuthState } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { restoreCache } from '@/lib/cache/persistence';
+import { createOfflineCache, type OfflineCache } from '@/lib/cache/offlineCache';
 import { createQueryClient } from '@/lib/cache/queryClient';
-import { loadCredentials, type Credentials } from '@/lib/credentials';
+import { loadCredentials } from '@/lib/credentials';
 import { loadPreferences, type Preferences } from '@/lib/preferences';
 import type { Services } from '@/types/services';
 
 interface StartupState {
   preferences: Preferences;
-  credentials: Credentials | null;
-  queryClient: QueryClient;
+  authState: AuthState;
+  offlineCache: OfflineCache;
 }
 
 const loadStartupState = async ({ localStore, secureStore }: Services): Promise<StartupState> => {
@@ -22,10 +22,11 @@ const loadStartupState = async ({ localStore, secureStore }: Services): Promise<
     loadCredentials(secureStore),
   ]);
   const queryClient = createQueryClient();
+  const offlineCache = createOfflineCache(localStore);
   if (credentials) {
-    await restoreCache(queryClient, localStore, credentials.userId);
+    await offlineCache.restore(queryClient, credentials.userId);
   }
-  return { preferences, credentials, queryClient };
+  return { preferences, authState: { credentials, queryClient }, offlineCache };
 };
 
 /** Loads all that the first frame needs from the device. Returns null until then. */

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { DisplayNameStep } from '@/components/auth/DisplayNameStep';
 import { AppStack } from '@/components/navigation/AppStack';
+import { NotificationSync } from '@/components/notifications/NotificationSync';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useMe } from '@/hooks/useMe';
 
@@ -16,8 +17,10 @@ export default function SignedInLayout() {
     return <DisplayNameStep />;
   }
   return (
-    <AppStack>
+    <><AppStack>
       <Stack.Screen name="(tabs)" />
     </AppStack>
+<NotificationSync />
+</>
   );
 }

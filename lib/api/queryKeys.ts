@@ -4,6 +4,7 @@ export const queryKeys = {
   mosques: ['mosques'],
   mosqueLists: ['mosques', 'list'],
   mosqueList: (searchText: string) => ['mosques', 'list', searchText],
+  mosqueDetails: ['mosques', 'detail'],
   mosque: (mosqueId: string) => ['mosques', 'detail', mosqueId],
   timetables: ['timetables'],
   timetable: (mosqueId: string) => ['timetables', mosqueId],
@@ -15,4 +16,6 @@ export const queryKeys = {
   mosqueRequests: ['admin', 'mosque-requests'],
   permission: (serviceName: string) => ['permission', serviceName],
   position: ['position'],
+  pushToken: ['pushToken'],
+  notificationPrompt: ['notificationPrompt'],
 };

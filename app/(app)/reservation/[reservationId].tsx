@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ScreenScroll } from '@/components/navigation/ScreenScroll';
 import { FallbackScreen } from '@/components/network/FallbackScreen';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { ReservationActions } from '@/components/reservations/ReservationActions';
 import { ReservationPass } from '@/components/reservations/ReservationPass';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -63,6 +64,7 @@ export default function ReservationDetailScreen() {
         footer={<ReservationActions reservation={reservation} />}
       >
         <OfflineBanner query={query} />
+        <NotificationPrompt reservation={reservation} />
         <ReservationPass reservation={reservation} />
       </ScreenScroll>
     </Screen>
