@@ -1,6 +1,16 @@
 from flask import Flask
 
-from saff.api import auth, door, health, me, mosques, reservations, sessions, staff
+from saff.api import (
+    auth,
+    door,
+    health,
+    me,
+    mosques,
+    reservations,
+    sessions,
+    staff,
+    timetable_import,
+)
 
 BLUEPRINTS = (
     auth.blueprint,
@@ -11,6 +21,7 @@ BLUEPRINTS = (
     reservations.blueprint,
     sessions.blueprint,
     staff.blueprint,
+    timetable_import.blueprint,
 )
 
 

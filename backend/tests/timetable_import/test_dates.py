@@ -21,6 +21,7 @@ EXPECTED_DATES = ["2026-03-02", "2026-03-03"]
         ("2026-03-02T00:00:00Z", "2026-03-03T00:00:00Z"),
         ("26-03-02", "26-03-03"),
         ("02/03/2026", "03/03/2026"),
+        ("03-02-2026", "03-03-2026"),
         ("3/2/2026", "3/3/2026"),
         ("02.03.2026", "03.03.2026"),
         ("20260302", "20260303"),
@@ -57,8 +58,9 @@ def test_stated_order_resolves_an_ambiguous_column():
     assert list_dates(timetable) == ["2026-02-03"]
 
 
-def test_reads_month_and_day_columns():
-    timetable = read_text("Month,Day,Fajr\n3,2,5:30\n,,\n3,3,5:30", year=2026)
+@pytest.mark.parametrize(("month", "year"), [("3", 2026), ("Mar", 2026), ("March 2026", None)])
+def test_reads_month_and_day_columns(month, year):
+    timetable = read_text(f"Month,Day,Fajr\n{month},2,5:30\n,,\n{month},3,5:30", year=year)
 
     assert list_dates(timetable) == EXPECTED_DATES
 

@@ -120,6 +120,8 @@ def test_rejects_a_damaged_or_binary_file(content):
         ("Name,Amount\nAisha,10", "NO_PRAYER_COLUMNS"),
         (HEADER, "NO_TIMES"),
         ("Fajr,Sunrise,Dhuhr\n5.30,7.05,1.00\n5.30,7.06,1.00", "NO_DATE_COLUMN"),
+        (build_csv("1-10", "11-20", "21-31"), "NO_DATE_COLUMN"),
+        (build_csv("1-10 March", "11-20 March"), "NO_DATE_COLUMN"),
         (build_csv("1 Ramadan", "2 Ramadan"), "HIJRI_DATES_ONLY"),
         (build_csv("01/09/1447", "02/09/1447"), "HIJRI_DATES_ONLY"),
         (build_csv(1, 2).replace("Date", "Ramadan"), "HIJRI_DATES_ONLY"),

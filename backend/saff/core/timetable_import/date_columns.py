@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 from typing import TypeVar
 
 from saff.core.timetable_import import vocabulary
@@ -23,6 +24,7 @@ _T = TypeVar("_T")
 
 _SAMPLE_ROW_COUNT = 40
 _DOTTED_TIME = re.compile(r"\d{1,2}[.,]\d{1,2}")
+_DAY_RANGE = re.compile(r"\b(\d\d?) ?(?:-|–|to) ?(\d\d?)\b(?!-)")
 
 
 @dataclass(frozen=True)
@@ -45,8 +47,8 @@ class DateColumns:
 
     def read_date(self, row: Row) -> RowDate:
         text = row.get_cell(self.date_index)
-        year = _parse_year(row.get_cell(self.year_index))
         month_text = row.get_cell(self.month_index)
+        year = _parse_year(row.get_cell(self.year_index)) or _parse_year(month_text[-4:])
         month = parse_month(month_text)
         cell = parse_date_cell(text, self.has_weekday_prefix)
         if month_text and month is None:
@@ -66,7 +68,8 @@ def find_date_columns(table: Table, timed_rows: Sequence[Row]) -> DateColumns:
     hijri_columns = [
         column
         for column in values
-        if column.words & vocabulary.HIJRI_WORDS or _is_majority(values[column], is_hijri_date)
+        if (values[column] and column.words & vocabulary.HIJRI_WORDS)
+        or _is_majority(values[column], is_hijri_date)
     ]
     columns = [column for column in values if not column.words & vocabulary.HIJRI_WORDS]
 
@@ -75,9 +78,7 @@ def find_date_columns(table: Table, timed_rows: Sequence[Row]) -> DateColumns:
 
     weekday = find_column(lambda column: _is_majority(values[column], _is_weekday))
     year = find_column(lambda column: _is_majority(values[column], _parse_year))
-    month = find_column(
-        lambda column: column is not weekday and _is_month_column(column, values[column])
-    )
+    month = find_column(lambda column: _is_month_column(column, values[column]))
     ranks = {
         column: rank
         for column in columns
@@ -112,6 +113,8 @@ def _rank_date_column(column: Column, values: Sequence[str], row_count: int) -> 
     is_date_header = bool(column.words & vocabulary.DATE_WORDS or parse_title(column.header))
     is_day_header = bool(column.words & vocabulary.DAY_WORDS)
     if not (is_date_header or is_day_header) and _is_majority(values, _DOTTED_TIME.fullmatch):
+        return ()
+    if _has_day_ranges(values):
         return ()
     has_weekday_prefix = _has_weekday_prefix(values)
     cells = [cell for value in values if (cell := parse_date_cell(value, has_weekday_prefix))]
@@ -154,7 +157,15 @@ def _create_date_error(is_hijri: bool) -> TimetableFileError:
 
 def _has_weekday_prefix(values: Sequence[str]) -> bool:
     prefixes = [re.split(r"[\d\s.,]", value)[0] for value in values]
-    return _is_majority(prefixes, lambda prefix: _is_weekday(prefix) and not parse_month(prefix))
+    return _is_majority(prefixes, _is_weekday)
+
+
+def _has_day_ranges(values: Sequence[str]) -> bool:
+    """Return whether the rows are periods such as "1-10" and "11-20", which resemble dates."""
+    ranges = [(int(m[1]), int(m[2])) for value in values if (m := _DAY_RANGE.search(value))]
+    return _is_majority(
+        list(pairwise(ranges)), lambda pair: pair[0][0] < pair[0][1] == pair[1][0] - 1
+    )
 
 
 def _parse_year(cell: str) -> int | None:
@@ -168,7 +179,7 @@ def _parse_weekday(cell: str) -> int | None:
 
 
 def _is_weekday(cell: str) -> bool:
-    return _parse_weekday(cell) is not None and not cell[:1].isdecimal()
+    return _parse_weekday(cell) is not None and not (cell[:1].isdecimal() or parse_month(cell))
 
 
 def _is_majority(values: Sequence[_T], predicate: Callable[[_T], object]) -> bool:

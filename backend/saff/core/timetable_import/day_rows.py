@@ -76,15 +76,19 @@ def _read_day_rows(
     if not timed_rows:
         raise TimetableFileError(FileErrorCode.NO_TIMES, "The prayer columns hold no times.")
     date_columns = find_date_columns(table, timed_rows)
+    row_dates = [date_columns.read_date(row) for row in table.rows]
+    last_dated_index = max(
+        (index for index, value in enumerate(row_dates) if value.cell), default=0
+    )
     full_row_count = max(time_counts)
 
     day_rows = []
     heading = heading or find_title_date(table)
-    for row, time_count in zip(table.rows, time_counts, strict=True):
-        row_date = date_columns.read_date(row)
-        # A note such as "Jumu'ah, 1:30, 2:30" has some times, but no date.
-        if row_date.cell or time_count * 2 > full_row_count:
-            day_rows.append(DayRow(row, row_date, heading))
+    for index, row in enumerate(table.rows):
+        # A footer such as "Jumu'ah, 1:30, 2:30" has some times, but no date.
+        is_footer = index > last_dated_index and time_counts[index] * 2 <= full_row_count
+        if row_dates[index].cell or (time_counts[index] and not is_footer):
+            day_rows.append(DayRow(row, row_dates[index], heading))
             heading = None
         else:
             heading = next(filter(None, map(parse_title, row.cells)), heading)

@@ -13,6 +13,7 @@ import charset_normalizer
 import openpyxl
 import xlrd
 
+from saff.core.errors import DomainError, ErrorCode
 from saff.core.timetable_import.errors import FileErrorCode, TimetableFileError
 from saff.core.timetable_import.labels import count_prayers
 
@@ -22,7 +23,7 @@ MAX_DATA_ROWS = 2000
 # Leaves room for titles, repeated headers and footers.
 _MAX_FILLED_ROWS = MAX_DATA_ROWS + 500
 _MAX_SCANNED_ROWS = 100_000
-_MAX_COLUMNS = 60
+MAX_COLUMNS = 60
 _MAX_CELL_LENGTH = 200
 _DIALECT_SAMPLE_LINES = 100
 _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -51,6 +52,9 @@ class Sheet:
 
 def read_sheets(content: bytes) -> list[Sheet]:
     """Return the non-empty rows of each visible sheet, numbered as a spreadsheet shows them."""
+    if len(content) > MAX_FILE_BYTES:
+        message = f"The file has {len(content)} bytes; the limit is {MAX_FILE_BYTES}."
+        raise DomainError(ErrorCode.PAYLOAD_TOO_LARGE, message)
     if not content.startswith((_ZIP_SIGNATURE, _XLS_SIGNATURE)):
         return _collect_sheets([(None, _read_csv(content))])
     read_workbook = _read_xlsx if content.startswith(_ZIP_SIGNATURE) else _read_xls
@@ -77,7 +81,7 @@ def _collect_sheets(raw_sheets: Iterable[_RawSheet]) -> list[Sheet]:
     for name, raw_rows in raw_sheets:
         rows = []
         for number, values in enumerate(raw_rows, start=1):
-            cells = [_format_cell(value) for value in values[:_MAX_COLUMNS]]
+            cells = [_format_cell(value) for value in values[:MAX_COLUMNS]]
             while cells and not cells[-1]:
                 cells.pop()
             if cells:
@@ -126,7 +130,7 @@ def _read_csv(content: bytes) -> list[list[str]]:
 
 def _score_delimiter(sample: str, delimiter: str) -> int:
     records = _split_records(sample, delimiter)
-    return max((count_prayers(record[:_MAX_COLUMNS]) for record in records), default=0)
+    return max((count_prayers(record[:MAX_COLUMNS]) for record in records), default=0)
 
 
 def _split_records(text: str, delimiter: str) -> list[list[str]]:
