@@ -11,7 +11,13 @@ import { createUniqueEmail } from '@/test/api/testData';
 import { startBackend, startProductionServer, type Backend } from './support/backend';
 import { listenOnFreePort } from './support/ports';
 
-const createSelfSignedCertificate = () => {
+interface Certificate {
+  path: string;
+  key: Buffer;
+  cert: Buffer;
+}
+
+const createSelfSignedCertificate = (): Certificate => {
   const keyPath = test.info().outputPath('key.pem');
   const certificatePath = test.info().outputPath('certificate.pem');
   const options =
@@ -28,7 +34,7 @@ interface Deployment {
 }
 
 interface Fixtures {
-  certificate: ReturnType<typeof createSelfSignedCertificate>;
+  certificate: Certificate;
   /** Starts an SMTP server with `smtpOptions`, and the production server that sends through it. */
   deploy: (smtpOptions: object, environment: Record<string, string>) => Promise<Deployment>;
 }

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { AxiosError } from 'axios';
 import { TextInput } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import type { FakeDevice } from '@/dev/fakes/fakeDevice';
 import type { DateTimeInputProps, KeyValueStore, Services } from '@/types/services';
 
-import type { InMemoryServer } from './server/inMemoryServer';
+import { createNetworkError, type InMemoryServer } from './server/inMemoryServer';
 
 const createMemoryStore = (): KeyValueStore => {
   const values = new Map<string, string>();
@@ -32,9 +31,7 @@ export const createTestServices = (device: FakeDevice, { api }: InMemoryServer):
     api: {
       baseUrl: api.baseUrl,
       adapter: (config) =>
-        device.state.isConnected
-          ? api.adapter(config)
-          : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+        device.state.isConnected ? api.adapter(config) : Promise.reject(createNetworkError(config)),
     },
     createUuid: randomUUID,
     secureStore: createMemoryStore(),

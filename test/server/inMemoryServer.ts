@@ -12,7 +12,7 @@ import { reservationHandlers } from './routes/reservations';
 import { sessionHandlers } from './routes/sessions';
 import { Store, type UserRow } from './store';
 
-const PUBLIC_ROUTES: Route[] = ['POST /auth/code', 'POST /auth/verify'];
+const PUBLIC_ROUTES: Route[] = ['GET /health', 'POST /auth/code', 'POST /auth/verify'];
 
 const matchRoute = (route: Route, { method, url }: InternalAxiosRequestConfig) =>
   new RegExp(`^${route.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`).exec(
@@ -26,6 +26,9 @@ const parseRequest = (route: Route, config: InternalAxiosRequestConfig) => ({
   token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
   idempotencyKey: config.headers.get('Idempotency-Key')?.toString(),
 });
+
+export const createNetworkError = (config: InternalAxiosRequestConfig) =>
+  new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
 /** Rejects as axios does when `response` takes longer than the request's timeout. */
 const applyTimeout = (response: Promise<AxiosResponse>, config: InternalAxiosRequestConfig) =>
@@ -42,10 +45,14 @@ export class InMemoryServer implements TestServer {
     adapter: (config: InternalAxiosRequestConfig) => applyTimeout(this.respond(config), config),
   };
 
+  /** While false, every request fails with a network error, though the phone is connected. */
+  isReachable = true;
+
   private readonly store = new Store();
   private readonly requestLog: { route: Route; request: unknown }[] = [];
   private readonly responseGates = new Map<Route, Promise<void>>();
   private readonly handlers: Handlers = {
+    'GET /health': () => ({ status: 'ok' }),
     ...accountHandlers,
     ...mosqueHandlers,
     ...sessionHandlers,
@@ -121,6 +128,8 @@ export class InMemoryServer implements TestServer {
   }
 
   private async respond(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    if (!this.isReachable) throw createNetworkError(config);
+
     const routes = Object.keys(this.handlers) as Route[];
     const route = routes.find((key) => this.handlers[key] && matchRoute(key, config));
     if (!route) {
