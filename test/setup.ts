@@ -6,6 +6,7 @@ jest.mock('react-native-reanimated', () => {
   const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
   return {
     ...reanimatedMock,
+    LayoutAnimationConfig: ({ children }) => children,
     makeMutable: reanimatedMock.useSharedValue,
     useReducedMotion: () => false,
   };
@@ -14,6 +15,11 @@ jest.mock('react-native-reanimated', () => {
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: () => [{ uses24hourClock: false, timeZone: 'UTC' }],
+}));
 
 // FlashList renders only the items that fit its measured viewport, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
