@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { WalkInSheet } from '@/components/admin/roster/WalkInSheet';
+import { WalkInUndoNotice } from '@/components/admin/roster/WalkInUndoNotice';
+import { ScreenFooter } from '@/components/navigation/ScreenFooter';
+import { WriteButton } from '@/components/network/WriteButton';
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
+import { useAddWalkIn } from '@/hooks/useDoorMutations';
+import { isUnanswered } from '@/lib/api/errors';
+import type { PrayerSession } from '@/lib/api/schema';
+import type { DoorState } from '@/lib/doorSessions';
+
+interface RosterFooterProps {
+  session: PrayerSession;
+  doorState: DoorState;
+  spotsLeft: number;
+  /** Hides the buttons, but not an open sheet. */
+  isHidden: boolean;
+}
+
+export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: RosterFooterProps) => {
+  const { t } = useTranslation();
+  const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
+  // It outlives the sheet, so that a request with no answer can still be retried with its key.
+  const addWalkIn = useAddWalkIn(session.id);
+  const isOver = doorState === 'closed' || doorState === 'cancelled';
+  const isUnresolved = isUnanswered(addWalkIn.error);
+
+  const openSheet = () => {
+    if (!isUnresolved && !addWalkIn.isPending) {
+      addWalkIn.reset();
+    }
+    setIsAddingWalkIn(true);
+  };
+
+  return (
+    <>
+      {!isHidden && !isOver && (
+        <ScreenFooter>
+          {addWalkIn.data && (
+            <WalkInUndoNotice entry={addWalkIn.data} onDismiss={addWalkIn.reset} />
+          )}
+          {addWalkIn.isError && !isAddingWalkIn && (
+            <Notice
+              tone="accent"
+              icon="alert-circle"
+              message={t(isUnresolved ? 'door.walkIn.unconfirmed' : 'door.walkIn.notAdded')}
+              action={{ label: t('door.walkIn.review'), onPress: () => setIsAddingWalkIn(true) }}
+            />
+          )}
+          <View style={styles.buttons}>
+            <WriteButton
+              variant="outlined"
+              label={t('door.walkIn.label')}
+              isDisabled={doorState !== 'open'}
+              onPress={openSheet}
+              style={styles.secondary}
+            />
+            <WriteButton
+              icon="scan-outline"
+              label={t('door.roster.scan')}
+              onPress={() =>
+                router.push({
+                  pathname: '/admin/[mosqueId]/scan',
+                  params: { mosqueId: session.mosqueId, sessionId: session.id },
+                })
+              }
+              style={styles.primary}
+            />
+          </View>
+        </ScreenFooter>
+      )}
+      {isAddingWalkIn && (
+        <WalkInSheet
+          addWalkIn={addWalkIn}
+          spotsLeft={spotsLeft}
+          onClose={() => {
+            if (addWalkIn.isError && !isUnresolved) {
+              addWalkIn.reset();
+            }
+            setIsAddingWalkIn(false);
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  secondary: { flex: 3 },
+  primary: { flex: 5 },
+});

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { resultAppearances } from '@/components/admin/scanner/resultAppearances';
+import { WriteButton } from '@/components/network/WriteButton';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { palettes } from '@/constants/colors';
+import { motion, radii, spacing } from '@/constants/theme';
+import { ThemeScope } from '@/contexts/ThemeContext';
+import type { ScanResultText } from '@/hooks/useScanResultText';
+import { joinDetails } from '@/lib/format';
+import type { ScanResult } from '@/lib/scanning';
+
+const ICON_SIZE = 48;
+const MIN_CARD_HEIGHT = 148;
+
+interface ScanResultProps {
+  kind: ScanResult['kind'];
+  text: ScanResultText;
+}
+
+interface ScanResultCardProps extends ScanResultProps {
+  onRetry?: () => void;
+}
+
+/** The latest scan, large enough to read at arm's length. */
+export const ScanResultCard = ({ kind, text, onRetry }: ScanResultCardProps) => {
+  const { t } = useTranslation();
+  const { fill, scheme, icon } = resultAppearances[kind];
+
+  return (
+    <ThemeScope scheme={scheme}>
+      <View testID="scan-result" style={[styles.card, { backgroundColor: fill }]}>
+        <View style={styles.header}>
+          {kind === 'pending' ? (
+            <ActivityIndicator size="large" color={palettes[scheme].text} style={styles.spinner} />
+          ) : (
+            <Animated.View entering={ZoomIn.duration(motion.durationMs)}>
+              <Icon name={icon} size={ICON_SIZE} color="text" />
+            </Animated.View>
+          )}
+          <AppText role="heading" variant="titleLarge" style={styles.fill}>
+            {text.title}
+          </AppText>
+        </View>
+        <View style={styles.lines}>
+          {text.subject && (
+            <AppText variant="title" numberOfLines={2}>
+              {text.subject}
+            </AppText>
+          )}
+          {text.detail && (
+            <AppText variant={kind === 'checkedIn' ? 'title' : 'body'}>{text.detail}</AppText>
+          )}
+          {text.note ? (
+            <AppText variant="subhead" numberOfLines={2}>
+              {text.note}
+            </AppText>
+          ) : null}
+        </View>
+        {onRetry && <WriteButton isCompact label={t('common.tryAgain')} onPress={onRetry} />}
+      </View>
+    </ThemeScope>
+  );
+};
+
+/** An earlier scan, so that its answer is not lost when the next code arrives first. */
+export const ScanResultLine = ({ kind, text }: ScanResultProps) => {
+  const { fill, scheme, icon } = resultAppearances[kind];
+
+  return (
+    <ThemeScope scheme={scheme}>
+      <View style={[styles.line, { backgroundColor: fill }]}>
+        <Icon name={icon} color="text" />
+        <AppText variant="footnoteStrong" numberOfLines={1} style={styles.shrink}>
+          {joinDetails(text.title, text.subject, kind === 'checkedIn' && text.detail)}
+        </AppText>
+      </View>
+    </ThemeScope>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { minHeight: MIN_CARD_HEIGHT, gap: spacing.sm, padding: spacing.lg, borderRadius: radii.sheet },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  spinner: { width: ICON_SIZE, height: ICON_SIZE },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  lines: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  line: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.md,
+    borderRadius: radii.round,
+  },
+});

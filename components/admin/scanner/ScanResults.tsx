@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScanResultCard, ScanResultLine } from '@/components/admin/scanner/ScanResultCard';
+import { spacing } from '@/constants/theme';
+import type { ScanResultText } from '@/hooks/useScanResultText';
+import { SECOND_MS } from '@/lib/clock';
+import type { Scan } from '@/lib/scanning';
+
+/** A green card that stayed would seem to admit a later person whose code was never read. */
+const SUCCESS_CARD_DURATION_MS = 8 * SECOND_MS;
+
+interface ScanResultsProps {
+  /** Newest first. */
+  scans: Scan[];
+  getResultText: (scan: Scan) => ScanResultText;
+  onRetry: (text: string) => void;
+}
+
+export const ScanResults = ({ scans, getResultText, onRetry }: ScanResultsProps) => {
+  const [collapsedScan, setCollapsedScan] = useState<Scan | null>(null);
+  const cardScan = scans[0] === collapsedScan ? undefined : scans[0];
+  const kind = cardScan?.result.kind;
+
+  useEffect(() => {
+    if (cardScan?.result.kind === 'checkedIn') {
+      const timer = setTimeout(() => setCollapsedScan(cardScan), SUCCESS_CARD_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [cardScan]);
+
+  return (
+    <View style={styles.results}>
+      {scans
+        .filter((scan) => scan !== cardScan)
+        .reverse()
+        .map((scan) => (
+          <ScanResultLine key={scan.id} kind={scan.result.kind} text={getResultText(scan)} />
+        ))}
+      {cardScan && (
+        <ScanResultCard
+          key={cardScan.id}
+          kind={cardScan.result.kind}
+          text={getResultText(cardScan)}
+          onRetry={
+            kind === 'unanswered' || kind === 'failed' ? () => onRetry(cardScan.text) : undefined
+          }
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  results: { gap: spacing.sm },
+});
