@@ -95,7 +95,17 @@ export const useRoster = (sessionId: string, searchText: string) => {
     if (hasStalePage(previous, range, revision)) {
       refetchRange({ previous, range });
     }
-  }, [sessionId, searchText, firstIndex, lastIndex, revision, polledAt, canRefetch, queryClient, refetchRange]);
+  }, [
+    sessionId,
+    searchText,
+    firstIndex,
+    lastIndex,
+    revision,
+    polledAt,
+    canRefetch,
+    queryClient,
+    refetchRange,
+  ]);
 
   const setVisibleRows = useCallback(
     (firstRowIndex: number, lastRowIndex: number) => {

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RosterPanel } from '@/components/admin/roster/RosterPanel';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -32,6 +33,15 @@ export const MosqueAdmin = ({ mosque, role }: MosqueAdminProps) => {
             onChange={(nextTab) => router.setParams({ tab: nextTab })}
           />
         </View>
+      )}
+      {tab === 'roster' && (
+        <RosterPanel
+          key={params.sessionId}
+          mosque={mosque}
+          role={role}
+          initialSessionId={params.sessionId}
+          onOpenSchedule={() => router.setParams({ tab: 'schedule' })}
+        />
       )}
     </Screen>
   );

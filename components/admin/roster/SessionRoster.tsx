@@ -52,7 +52,10 @@ export const SessionRoster = ({
   if (!session || !doorState) {
     return <RosterFallback query={sessionQuery} onChooseSession={onChooseSession} />;
   }
-  const nextAction = onShowCurrent && { label: t('door.roster.showCurrent'), onPress: onShowCurrent };
+  const nextAction = onShowCurrent && {
+    label: t('door.roster.showCurrent'),
+    onPress: onShowCurrent,
+  };
 
   return (
     <>

@@ -38,7 +38,9 @@ export const WalkInUndoNotice = ({ entry, onDismiss }: WalkInUndoNoticeProps) =>
       isAlert
       tone="success"
       icon="checkmark-circle"
-      message={isPending ? t('door.walkIn.removing') : t('door.walkIn.added', { count: entry.spots })}
+      message={
+        isPending ? t('door.walkIn.removing') : t('door.walkIn.added', { count: entry.spots })
+      }
       action={isPending ? undefined : { label: t('door.walkIn.undo'), onPress: undoWalkIn }}
     />
   );

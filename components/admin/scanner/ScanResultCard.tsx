@@ -83,7 +83,12 @@ export const ScanResultLine = ({ kind, text }: ScanResultProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: { minHeight: MIN_CARD_HEIGHT, gap: spacing.sm, padding: spacing.lg, borderRadius: radii.sheet },
+  card: {
+    minHeight: MIN_CARD_HEIGHT,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   spinner: { width: ICON_SIZE, height: ICON_SIZE },
   fill: { flex: 1 },

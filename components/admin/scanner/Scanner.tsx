@@ -85,9 +85,10 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
     <Screen backdrop={cameraView}>
       <ScreenHeader
         title={formatSessionTitle(session, today)}
-        subtitle={
-          t('door.totals.summary', { checkedIn: totals.checkedInSpots, count: totals.bookedSpots })
-        }
+        subtitle={t('door.totals.summary', {
+          checkedIn: totals.checkedInSpots,
+          count: totals.bookedSpots,
+        })}
         subtitleColor="text"
       />
       <View style={[styles.body, { paddingBottom }]}>
