@@ -1,8 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
-// Registers its own mock of Reanimated, which the one below must replace.
+// Registers the router's matchers, and replaces Reanimated with the mock that is extended below.
 import 'expo-router/testing-library';
 
-jest.mock('react-native-reanimated', () => {
+jest.mock('react-native-reanimated/mock', () => {
   const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
   return {
     ...reanimatedMock,

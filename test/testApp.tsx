@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { FakeDevice } from '@/dev/fakes/fakeDevice';
@@ -55,10 +57,26 @@ export const openApp = async (path = '/', user?: TestUser): Promise<void> => {
 
 export const getPathname = (): string | undefined => router?.getPathname();
 
+const joinTexts = (node: ReactTestInstance | string): string =>
+  typeof node === 'string' ? node : node.children.map(joinTexts).join(' ');
+
 export const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 export const pressButton = async (name: string | RegExp): Promise<void> => {
   fireEvent.press(await findButton(name));
+  await advanceTime(0);
+};
+
+/** Finds the button whose texts, taken together, match `pattern`. */
+export const findRow = (pattern: RegExp) =>
+  waitFor(() => {
+    const row = screen.getAllByRole('button').find((button) => pattern.test(joinTexts(button)));
+    if (!row) throw new Error(`No button's text matches ${pattern}`);
+    return row;
+  });
+
+export const pressRow = async (pattern: RegExp): Promise<void> => {
+  fireEvent.press(await findRow(pattern));
   await advanceTime(0);
 };
 
@@ -69,3 +87,11 @@ export const fillField = async (label: string | RegExp, text: string): Promise<v
 
 export const setConnected = (isConnected: boolean): Promise<void> =>
   act(async () => device.setState({ isConnected }));
+
+export const pullToRefresh = async (): Promise<void> => {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+  await advanceTime(0);
+};
+
+/** Lets the app's 10-second request timeout expire. */
+export const expireRequestTimeout = (): Promise<void> => advanceTime(10_000);
