@@ -21,6 +21,8 @@ preload_app = True
 timeout = 30
 graceful_timeout = 30
 keepalive = 5
+# The control socket has one default path, for which two servers on a host would compete.
+control_socket_disable = True
 
 # gunicorn's access log would record query strings; the application writes its own.
 accesslog = None

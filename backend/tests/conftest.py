@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 
 from dev.database import migrate_database
@@ -18,6 +20,14 @@ def engine(database_url):
     engine = create_database_engine(database_url)
     yield engine
     engine.dispose()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound but not listening, so it refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
 
 
 @pytest.fixture

@@ -131,3 +131,19 @@ def test_csv_keeps_formulas_as_text(world, admin, session, path, text):
     name, _, _, _, note, _ = read_csv(admin.get(f"{path}.csv"))[1]
 
     assert name == note == f"'{text}"
+
+
+def test_csv_has_no_code_for_a_waitlist_entry(world, admin, session, path):
+    world.book_spots(session, 10)
+    world.sign_in("Aisha").join_waitlist(session)
+
+    assert read_csv(admin.get(f"{path}.csv"))[1][:4] == ["Aisha", "1", "Waitlisted", ""]
+
+
+def test_csv_labels_an_unnamed_walk_in_with_its_time(world, admin, session, path):
+    world.set_minutes_from_start(session, 5)
+    admin.try_add_walk_in(session)
+
+    name, _, status, _, _, checked_in_time = read_csv(admin.get(f"{path}.csv"))[1]
+
+    assert (name, status, checked_in_time) == ("Walk-in", "Checked in", "13:35")

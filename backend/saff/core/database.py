@@ -1,3 +1,7 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Any
+
 import psycopg
 from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make_url, select
 from sqlalchemy.engine import ExceptionContext
@@ -50,6 +54,18 @@ def create_database_engine(database_url: str) -> Engine:
     )
     event.listen(engine, "handle_error", translate_unique_violation, retval=True)
     return engine
+
+
+@contextmanager
+def disable_prepared_statements(connection: Connection) -> Iterator[None]:
+    """Have PostgreSQL plan each statement for its parameter values, never generically."""
+    driver_connection: Any = connection.connection.driver_connection
+    prepare_threshold = driver_connection.prepare_threshold
+    driver_connection.prepare_threshold = None
+    try:
+        yield
+    finally:
+        driver_connection.prepare_threshold = prepare_threshold
 
 
 def lock_key(connection: Connection, key: str) -> None:

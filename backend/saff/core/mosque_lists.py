@@ -1,12 +1,22 @@
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ARRAY, ColumnElement, Connection, Double, cast, func, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Connection,
+    Double,
+    Executable,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 
 from saff.core import access, timetable
+from saff.core.database import disable_prepared_statements
 from saff.core.enums import ManagedMosqueScope, MosqueStatus, Role
 from saff.core.geography import Coordinates, compute_unit_vector, convert_chord_to_meters
 from saff.core.models import Mosque, RoleGrant, User
@@ -43,7 +53,10 @@ class ManagedMosque(NamedTuple):
     current_session: SessionRecord | None
 
 
-def build_mosque_page(rows: Sequence[Sequence[Any]]) -> Page[SortedMosque]:
+def fetch_page(connection: Connection, statement: Executable) -> Page[SortedMosque]:
+    # A rare search word needs the trigram index, and a common one the index of the sort order.
+    with disable_prepared_statements(connection):
+        rows = connection.execute(statement).all()
     items = [SortedMosque(MosqueRecord(*row[:-1]), row[-1]) for row in rows]
     return build_page(items, PAGE_SIZE, lambda item: (item.sort_value, item.mosque.id))
 
@@ -59,7 +72,7 @@ def list_by_name(
         .order_by(Mosque.sort_name, Mosque.id)
         .limit(PAGE_SIZE + 1)
     )
-    return build_mosque_page(connection.execute(statement).all())
+    return fetch_page(connection, statement)
 
 
 def list_by_distance(
@@ -78,7 +91,7 @@ def list_by_distance(
         .subquery()
     )
     statement = select(nearest).order_by(nearest.c.chord, nearest.c.id).limit(PAGE_SIZE + 1)
-    return build_mosque_page(connection.execute(statement).all())
+    return fetch_page(connection, statement)
 
 
 def list_approved(

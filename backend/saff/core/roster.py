@@ -14,6 +14,7 @@ from saff.core.search import build_sort_name, match_all_words
 PAGE_SIZE = 100
 # Shorter queries would match codes by chance while a name is being typed.
 MIN_CODE_QUERY_LENGTH = 4
+HAS_ISSUED_CODE = Reservation.waitlist_order.is_(None)
 
 
 class RosterTotals(NamedTuple):
@@ -66,19 +67,8 @@ def match_name_or_code(query: str) -> ColumnElement[bool]:
     condition = match_all_words(Reservation.sort_name, query)
     code = normalize_code(query)
     if len(code) >= MIN_CODE_QUERY_LENGTH:
-        condition |= Reservation.code.startswith(code) & Reservation.waitlist_order.is_(None)
+        condition |= Reservation.code.startswith(code) & HAS_ISSUED_CODE
     return condition
-
-
-def find_entries(
-    connection: Connection,
-    session: SessionRecord,
-    *conditions: ColumnElement[bool],
-    limit: int | None = None,
-) -> list[ReservationRecord]:
-    statement = LIST_ENTRIES.where(*conditions).limit(limit)
-    rows = connection.execute(statement, {"session_id": session.id})
-    return [ReservationRecord(*(*row, session)) for row in rows]
 
 
 def list_entries(
@@ -88,7 +78,9 @@ def list_entries(
     if cursor is not None:
         last_key = decode_cursor(cursor, NAME_CURSOR)
         condition &= tuple_(Reservation.sort_name, Reservation.id) > last_key
-    entries = find_entries(connection, session, condition, limit=PAGE_SIZE + 1)
+    statement = LIST_ENTRIES.where(condition).limit(PAGE_SIZE + 1)
+    rows = connection.execute(statement, {"session_id": session.id})
+    entries = [ReservationRecord(*(*row, session)) for row in rows]
     return build_page(
         entries, PAGE_SIZE, lambda entry: (build_sort_name(entry.display_name), entry.id)
     )

@@ -1,0 +1,78 @@
+import pytest
+
+from tests.support.client import get_error, get_field_errors, get_json
+
+
+def test_profile_changes_are_saved(worshipper):
+    worshipper.patch("/me", {"displayName": " Aisha ", "remindersOn": False, "language": "ar"})
+
+    user = get_json(worshipper.get("/me"))
+    assert (user["displayName"], user["remindersOn"], user["language"]) == ("Aisha", False, "ar")
+
+
+@pytest.mark.parametrize(
+    ("name", "reason"),
+    [("", "required"), (None, "required"), ("  ", "required"), ("x" * 41, "too_long")],
+)
+def test_invalid_display_name_is_refused(worshipper, name, reason):
+    response = worshipper.patch("/me", {"displayName": name})
+
+    assert get_field_errors(response) == {"displayName": reason}
+
+
+def test_roles_name_their_mosque(volunteer, mosque):
+    assert get_json(volunteer.get("/me"))["roles"] == [
+        {"mosqueId": mosque["id"], "role": "volunteer"}
+    ]
+
+
+def test_operator_role_has_no_mosque(world):
+    assert get_json(world.operator.get("/me"))["roles"] == [{"mosqueId": None, "role": "operator"}]
+
+
+def test_push_is_disabled_without_a_relay(world, worshipper):
+    client = world.build_client(worshipper.token, push_sender=None)
+
+    assert get_json(client.get("/me"))["pushEnabled"] is False
+
+
+def test_deletion_revokes_every_token(world, worshipper):
+    other_device = world.sign_in(email=worshipper.email)
+
+    assert worshipper.delete("/me").status_code == 204
+    assert get_error(other_device.get("/me")) == (401, "UNAUTHENTICATED")
+
+
+@pytest.mark.usefixtures("reservation")
+def test_deletion_cancels_future_reservations(world, worshipper, session):
+    worshipper.delete("/me")
+
+    assert world.get_spots_left(session) == 10
+
+
+def test_deletion_anonymizes_past_reservations(world, admin, worshipper, session):
+    reservation = worshipper.reserve(session, attendeeNote="With Yusuf")
+    world.set_minutes_from_start(session, 5)
+    admin.try_scan(session, reservation["checkInCode"])
+
+    worshipper.delete("/me")
+
+    (entry,) = admin.list_items(f"/sessions/{session['id']}/roster")
+    assert (entry["displayName"], entry["attendeeNote"]) == (None, "")
+    assert (entry["status"], entry["isWalkIn"]) == ("checked_in", False)
+
+
+@pytest.mark.usefixtures("reservation")
+def test_address_starts_empty_after_deletion(world, worshipper):
+    worshipper.delete("/me")
+
+    assert world.sign_in(email=worshipper.email).list_items("/reservations") == []
+
+
+def test_mosque_that_loses_its_last_administrator_is_flagged(world, worshipper):
+    world.set_mosque_status(world.request_mosque(worshipper), "approve")
+
+    worshipper.delete("/me")
+
+    (mosque,) = world.operator.list_items("/admin/mosques", scope="all")
+    assert (mosque["hasAdministrator"], mosque["requesterEmail"]) == (False, None)
