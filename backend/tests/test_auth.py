@@ -68,7 +68,7 @@ def test_address_is_trimmed_and_lower_cased(world):
 
 
 @pytest.mark.parametrize(
-    "email", ["maryam", "a@b@example.com", "a@example.com\nBcc: b@example.com"]
+    "email", ["maryam", "=?utf-8?q?a=0A?=@example.com", "a@example.com\nBcc: b@example.com"]
 )
 def test_invalid_address_is_refused(world, email):
     assert get_field_errors(try_request_code(world.anonymous, email)) == {"email": "invalid"}

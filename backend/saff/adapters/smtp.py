@@ -13,6 +13,20 @@ TIMEOUT_SECONDS = 5.0
 MAX_CONCURRENT_SENDS = 4
 
 
+def build_message(sender: str, to: str, subject: str, body: str) -> EmailMessage:
+    sender_domain = parseaddr(sender)[1].rpartition("@")[2]
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = to
+    # EmailMessage would decode an RFC 2047 encoded word in a mosque's name, line breaks too.
+    message["Subject"] = subject.replace("=?", "=\N{ZERO WIDTH SPACE}?")
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=sender_domain)
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(body, cte="quoted-printable")
+    return message
+
+
 class SmtpEmailSender:
     def __init__(self, settings: SmtpSettings, timeout_seconds: float = TIMEOUT_SECONDS) -> None:
         self._settings = settings
@@ -21,7 +35,7 @@ class SmtpEmailSender:
         self._send_slots = BoundedSemaphore(MAX_CONCURRENT_SENDS)
 
     def send(self, to: str, subject: str, body: str) -> None:
-        message = self._build_message(to, subject, body)
+        message = build_message(self._settings.mail_from, to, subject, body)
         if not self._send_slots.acquire(blocking=False):
             raise DeliveryError(f"{MAX_CONCURRENT_SENDS} SMTP sends are already in progress.")
         try:
@@ -31,18 +45,6 @@ class SmtpEmailSender:
             raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}.") from error
         finally:
             self._send_slots.release()
-
-    def _build_message(self, to: str, subject: str, body: str) -> EmailMessage:
-        sender_domain = parseaddr(self._settings.mail_from)[1].rpartition("@")[2]
-        message = EmailMessage()
-        message["From"] = self._settings.mail_from
-        message["To"] = to
-        message["Subject"] = subject
-        message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=sender_domain)
-        message["Auto-Submitted"] = "auto-generated"
-        message.set_content(body, cte="quoted-printable")
-        return message
 
     def _connect(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.get_smtp_port()

@@ -51,8 +51,8 @@ def assign_role(
     connection: Connection, actor_id: UUID, mosque_id: UUID, email: str, role: Role, now: datetime
 ) -> StaffRecord:
     """Grant `role` to the account of `email`, which is created if it has never signed in."""
-    user = accounts.get_or_create_user(connection, email, now)
     queries.lock_mosque(connection, mosque_id)
+    user = accounts.get_or_create_user(connection, email, now)
     if Role.ADMIN in (role, get_granted_role(connection, user.id, mosque_id)):
         access.require_operator(connection, actor_id)
     grant_role(connection, user.id, mosque_id, role)

@@ -63,6 +63,8 @@ def reject_non_whitespace_control_characters(value: str) -> str:
 
 
 def normalize_email(value: str) -> str:
+    if "=?" in value:
+        raise ValueError("must not contain an RFC 2047 encoded word")
     address = validate_email(value, check_deliverability=False, allow_smtputf8=False)
     return (address.ascii_email or address.normalized).lower()
 
