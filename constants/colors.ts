@@ -52,7 +52,7 @@ const dark: Colors = {
   buttonLabel: '#0B1326',
   accent: '#E8C76B',
   accentText: '#E8C76B',
-  accentSoft: '#303340',
+  accentSoft: '#38342C',
   success: '#6BCB9B',
   successSoft: '#1B3A41',
   danger: '#F98B8B',

@@ -1,11 +1,7 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/AuthContext';
+import { useAdminMutation } from '@/hooks/useAdminMutation';
 import { useRefetchAt } from '@/hooks/useRefetchAt';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import {
@@ -41,16 +37,7 @@ export const useManagedMosques = (scope: ManagedMosqueScope, searchText: string)
   return query;
 };
 
-export const useMosqueDecision = (mosqueId: string) => {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: (decision: MosqueDecision) => submitMosqueDecision(client, mosqueId, decision),
-    onSettled: () => {
-      for (const queryKey of [queryKeys.admin, queryKeys.mosques, queryKeys.me]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-    },
-  });
-};
+export const useMosqueDecision = (mosqueId: string) =>
+  useAdminMutation((client, decision: MosqueDecision) =>
+    submitMosqueDecision(client, mosqueId, decision),
+  );

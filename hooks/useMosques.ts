@@ -6,7 +6,7 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useApiClient } from '@/contexts/AuthContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -16,31 +16,38 @@ import { getMosque, listMosques } from '@/lib/api/mosques';
 import { cursorPaging, flattenPages } from '@/lib/api/paging';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Mosque, MosquePage } from '@/lib/api/schema';
+import { matchesSearch } from '@/lib/search';
 
+/** Offline, a search filters the stored list instead of asking the server. */
 export const useMosqueList = (searchText: string) => {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const position = usePosition();
+  const previousPosition = useRef(position);
   const isOffline = useIsOffline();
+  const serverSearchText = isOffline ? '' : searchText;
 
   // The position is not in the key: keys are stored on the device, and coordinates never are.
   const query = useInfiniteQuery({
     ...cursorPaging,
-    queryKey: queryKeys.mosqueList(searchText),
+    queryKey: queryKeys.mosqueList(serverSearchText),
     queryFn: ({ pageParam: cursor }) =>
-      listMosques(client, { q: searchText || undefined, cursor, ...position }),
-    select: flattenPages,
+      listMosques(client, { q: serverSearchText || undefined, cursor, ...position }),
+    select: (data) =>
+      flattenPages(data).filter(
+        ({ name, area }) => !isOffline || matchesSearch(`${name} ${area}`, searchText),
+      ),
     enabled: position !== undefined,
-    placeholderData: isOffline ? undefined : keepPreviousData,
+    placeholderData: keepPreviousData,
   });
 
   useEffect(() => {
     if (position !== undefined) {
-      void queryClient.invalidateQueries(
-        { queryKey: queryKeys.mosqueLists },
-        { cancelRefetch: false },
-      );
+      // A request in flight has the previous position, unless this is the first one.
+      const cancelRefetch = previousPosition.current !== undefined;
+      void queryClient.invalidateQueries({ queryKey: queryKeys.mosqueLists }, { cancelRefetch });
     }
+    previousPosition.current = position;
   }, [position, queryClient]);
 
   const startTimes = query.data?.flatMap(({ nextSession }) => nextSession?.startsAt ?? []);

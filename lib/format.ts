@@ -1,5 +1,6 @@
 import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Locale } from 'date-fns/locale';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
@@ -48,8 +49,13 @@ export const createFormatter = (t: TFunction, locale: Locale, is24Hour: boolean)
     formatSessionTime: (session: SessionTime, localTime = session.localTime): string =>
       [formatTime(localTime), getZoneLabel(session)].filter(Boolean).join(' '),
 
-    /** Formats an instant in the device's own time zone. */
-    formatDeviceTime: (time: number): string => formatTime(format(time, 'HH:mm')),
+    /** Formats an instant in the device's own time zone, with its date unless that is today. */
+    formatDeviceTime: (time: number, now: number): string => {
+      const localTime = formatTime(format(time, 'HH:mm'));
+      return isSameDay(time, now)
+        ? localTime
+        : `${format(time, t('format.date.dayMonth'), { locale })} ${localTime}`;
+    },
 
     formatRelativeDate: (date: string, today: string, style: DateStyle): string => {
       if (date === today) {

@@ -1,12 +1,25 @@
-import type { PrayerSession, Reservation, TimetableSession } from '@/lib/api/schema';
+import type {
+  PrayerSession,
+  Reservation,
+  ReservationStatus,
+  TimetableSession,
+} from '@/lib/api/schema';
 import { hasPassed } from '@/lib/clock';
 
 /** True while the reservation holds spots. */
 export const isActive = ({ status }: Pick<Reservation, 'status'>): boolean =>
   status === 'reserved' || status === 'checked_in';
 
+const UPCOMING_STATUSES: ReservationStatus[] = [
+  'reserved',
+  'checked_in',
+  'waitlisted',
+  'session_cancelled',
+];
+
+/** A prayer that the mosque cancelled stays upcoming, so that nobody overlooks it and travels. */
 export const isUpcoming = (reservation: Reservation, now: number): boolean =>
-  (isActive(reservation) || reservation.status === 'waitlisted') &&
+  UPCOMING_STATUSES.includes(reservation.status) &&
   !hasPassed(reservation.session.checkInClosesAt, now);
 
 export type CheckInWindow = 'early' | 'open' | 'closed';

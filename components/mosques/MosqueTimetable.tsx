@@ -57,7 +57,7 @@ export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, query.isLoading && styles.loadingHero]}>
         {nextSession && <Countdown session={nextSession} />}
         {query.data && !nextSession && (
           <AppText variant="titleLight" color="textOnSky" isCentered>
@@ -144,8 +144,8 @@ export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  loadingHero: { minHeight: HERO_MIN_HEIGHT },
   hero: {
-    minHeight: HERO_MIN_HEIGHT,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     marginTop: spacing.xs,

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -25,6 +26,10 @@ export const ScreenFooter = ({ onHeightChange, children }: ScreenFooterProps) =>
           { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.sm },
         ]}
       >
+        <LinearGradient
+          colors={[`${colors.background}00`, colors.background]}
+          style={styles.fade}
+        />
         {children}
       </View>
     </KeyboardStickyView>
@@ -32,5 +37,13 @@ export const ScreenFooter = ({ onHeightChange, children }: ScreenFooterProps) =>
 };
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    start: 0,
+    end: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -21,11 +22,12 @@ export const OfflineBanner = ({ query }: OfflineBannerProps) => {
   const { t } = useTranslation();
   const { formatDeviceTime } = useFormatter();
   const isOffline = useIsOffline();
+  const time = useClockSelector((now) => formatDeviceTime(query.dataUpdatedAt, now));
 
   if (query.dataUpdatedAt === 0) {
     return null;
   }
-  const time = formatDeviceTime(query.dataUpdatedAt);
+
   if (isOffline) {
     return <Notice icon="cloud-offline-outline" message={t('common.offline', { time })} />;
   }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePermission } from '@/hooks/usePermission';
 import { useSelfCheckIn } from '@/hooks/useReservationMutations';
 import { getErrorCode } from '@/lib/api/errors';
@@ -15,7 +16,14 @@ import { getCheckInWindow } from '@/lib/reservations';
 import type { PermissionState } from '@/types/services';
 
 /** Why the user must show the code instead of checking in, if there is a reason. */
-const getFallbackReason = (permissionState: PermissionState | undefined, error: Error | null) => {
+const getFallbackReason = (
+  isOffline: boolean,
+  permissionState: PermissionState | undefined,
+  error: Error | null,
+) => {
+  if (isOffline) {
+    return 'offline';
+  }
   if (permissionState === 'denied' || permissionState === 'blocked') {
     return 'denied';
   }
@@ -32,6 +40,7 @@ interface CheckInActionProps {
 export const CheckInAction = ({ reservation }: CheckInActionProps) => {
   const { t } = useTranslation();
   const { formatSessionTime } = useFormatter();
+  const isOffline = useIsOffline();
   const permission = usePermission('location');
   const checkIn = useSelfCheckIn(reservation);
   const { session, checkedInLocalTime } = reservation;
@@ -53,7 +62,7 @@ export const CheckInAction = ({ reservation }: CheckInActionProps) => {
   }
 
   const isOpen = checkInWindow === 'open';
-  const fallbackReason = isOpen && getFallbackReason(permission.state, checkIn.error);
+  const fallbackReason = isOpen && getFallbackReason(isOffline, permission.state, checkIn.error);
   const windowTime =
     checkInWindow === 'early' ? session.checkInOpensLocalTime : session.checkInClosesLocalTime;
 
@@ -67,7 +76,7 @@ export const CheckInAction = ({ reservation }: CheckInActionProps) => {
           title={t('reservations.checkIn.fallbackTitle')}
           message={t(`reservations.checkIn.${fallbackReason}`)}
           action={
-            permission.state === 'blocked'
+            !isOffline && permission.state === 'blocked'
               ? { label: t('common.openSettings'), onPress: permission.requestOrOpenSettings }
               : undefined
           }

@@ -36,7 +36,7 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
   const buttonProps = { isCompact: canSwitch, isDisabled: isLocked, style: styles.button };
 
   return (
-    <>
+    <View style={styles.actions}>
       {isActive(reservation) ? (
         <>
           <CheckInAction reservation={reservation} />
@@ -89,11 +89,13 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
           alternatives={listAlternativeSessions(reservation, sessions, clock.getTime())}
         />
       )}
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  // At the bottom of a tall screen; on a short one they scroll, and never cover the QR code.
+  actions: { marginTop: 'auto', gap: spacing.md },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, minHeight: sizes.control, paddingHorizontal: spacing.xs },
 });

@@ -16,10 +16,10 @@ interface ButtonColors {
 const variantColors = {
   filled: { label: 'buttonLabel', fill: 'button' },
   tonal: { label: 'primary', fill: 'primarySoft' },
-  outlined: { label: 'text', border: 'outline' },
+  outlined: { label: 'text', fill: 'surface', border: 'border' },
   plain: { label: 'primary' },
   dangerFilled: { label: 'textOnFill', fill: 'danger' },
-  dangerOutlined: { label: 'danger', border: 'outline' },
+  dangerOutlined: { label: 'danger', fill: 'surface', border: 'border' },
   dangerPlain: { label: 'danger' },
 } satisfies Record<string, ButtonColors>;
 
@@ -38,9 +38,9 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const getDisabledColors = ({ fill, border }: ButtonColors): ButtonColors => ({
+const getDisabledColors = ({ fill }: ButtonColors): ButtonColors => ({
   label: 'textSecondary',
-  fill: (fill ?? border) && 'surfaceMuted',
+  fill: fill && 'surfaceMuted',
 });
 
 export const Button = ({

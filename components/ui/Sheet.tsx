@@ -94,7 +94,11 @@ export const Sheet = ({
             style={[
               styles.panel,
               isFullHeight && styles.fill,
-              { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.md },
+              {
+                backgroundColor: colors.background,
+                boxShadow: `0 -1px 0 ${colors.border}`,
+                paddingBottom: insets.bottom + spacing.md,
+              },
               panelStyle,
             ]}
           >

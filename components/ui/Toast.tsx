@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: palettes.dark.outline,
     backgroundColor: palettes.dark.surfaceMuted,
     boxShadow: `0 6px 20px ${palettes.light.backdrop}`,
   },

@@ -62,9 +62,13 @@ export default function TabsLayout() {
         name="reservations"
         options={createTabOptions(t('reservations.title'), 'ticket')}
       />
-      <Tabs.Protected guard={isStaff(user)}>
-        <Tabs.Screen name="admin" options={createTabOptions(t('admin.title'), 'key')} />
-      </Tabs.Protected>
+      <Tabs.Screen
+        name="admin"
+        options={{
+          ...createTabOptions(t('admin.title'), 'key'),
+          href: isStaff(user) ? undefined : null,
+        }}
+      />
       <Tabs.Screen name="settings" options={createTabOptions(t('settings.title'), 'settings')} />
     </Tabs>
   );

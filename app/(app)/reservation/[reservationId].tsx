@@ -58,14 +58,11 @@ export default function ReservationDetailScreen() {
             : undefined
         }
       />
-      <ScreenScroll
-        refreshControl={refreshControl}
-        contentContainerStyle={{ gap: spacing.md }}
-        footer={<ReservationActions reservation={reservation} />}
-      >
+      <ScreenScroll refreshControl={refreshControl} contentContainerStyle={{ gap: spacing.md }}>
         <OfflineBanner query={query} />
         <NotificationPrompt reservation={reservation} />
         <ReservationPass reservation={reservation} />
+        <ReservationActions reservation={reservation} />
       </ScreenScroll>
     </Screen>
   );

@@ -1,0 +1,10 @@
+const normalizeText = (text: string): string =>
+  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** True when `text` contains every word of `searchText`, whatever their order, case and marks. */
+export const matchesSearch = (text: string, searchText: string): boolean => {
+  const normalizedText = normalizeText(text);
+  return normalizeText(searchText)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+};
