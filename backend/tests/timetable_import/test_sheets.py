@@ -62,6 +62,10 @@ def test_reads_an_arabic_header_without_a_byte_order_mark(encoding):
     assert read_bytes(content).prayer_times == read_text(CLEAN_CSV).prayer_times
 
 
+def test_finds_the_delimiter_of_a_file_with_one_prayer():
+    assert list_times(read_text("Date;Asr\n2026-03-02;4:30")) == ["16:30"]
+
+
 def test_reads_excel_date_and_time_cells():
     content = build_xlsx({"Times": [HEADER.split(","), [date(2026, 3, 2), *TIME_CELLS]]})
 

@@ -129,7 +129,7 @@ def _read_csv(content: bytes) -> list[list[str]]:
 
 
 def _score_delimiter(sample: str, delimiter: str) -> int:
-    records = _split_records(sample, delimiter)
+    records = [record for record in _split_records(sample, delimiter) if len(record) > 1]
     return max((count_prayers(record[:MAX_COLUMNS]) for record in records), default=0)
 
 
