@@ -2,7 +2,7 @@
 
 from collections import Counter
 
-from hypothesis import HealthCheck, seed, settings
+from hypothesis import HealthCheck, Phase, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
 
@@ -152,6 +152,8 @@ def test_booking_operations_keep_the_invariants(engine):
             stateful_step_count=40,
             deadline=None,
             database=None,
+            # Shrinking replays hundreds of sequences against the database, which takes minutes.
+            phases=[Phase.generate],
             suppress_health_check=[HealthCheck.too_slow],
         ),
     )
