@@ -7,6 +7,7 @@ import format from './format.json';
 import timetableImport from './import.json';
 import mosques from './mosques.json';
 import notifications from './notifications.json';
+import profile from './profile.json';
 import reservations from './reservations.json';
 import reserve from './reserve.json';
 import schedule from './schedule.json';
@@ -23,6 +24,7 @@ export const en = {
   import: timetableImport,
   mosques,
   notifications,
+  profile,
   reservations,
   reserve,
   schedule,

@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { IconTile } from '@/components/ui/IconTile';
+import { Meter } from '@/components/ui/Meter';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { sizes, spacing } from '@/constants/theme';
+import { useClockSelector } from '@/contexts/ClockContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { PrayerSession } from '@/lib/api/schema';
+import { hasPassed } from '@/lib/clock';
+import { joinDetails } from '@/lib/format';
+import { isScheduled, type SessionUsage } from '@/lib/schedule';
+
+export type SessionAction = 'edit' | 'cancel' | 'delete';
+
+interface SessionOverviewProps {
+  session: PrayerSession;
+  usage: SessionUsage;
+  onOpenRoster: () => void;
+  onAction: (action: SessionAction) => void;
+}
+
+/** A session's numbers, and the actions that the server allows on it. */
+export const SessionOverview = ({
+  session,
+  usage,
+  onOpenRoster,
+  onAction,
+}: SessionOverviewProps) => {
+  const { t } = useTranslation();
+  const { formatDate, formatSessionTime } = useFormatter();
+  const hasEnded = useClockSelector((now) => hasPassed(session.checkInClosesAt, now));
+  const isChangeable = isScheduled(session) && !hasEnded;
+  const { bookedSpots, waitlistedSpots, hasReservations } = usage;
+  const { capacity } = session;
+
+  return (
+    <>
+      <Card>
+        <View>
+          <AppText variant="subheadStrong">
+            {joinDetails(formatDate(session.date, 'long'), formatSessionTime(session))}
+          </AppText>
+          {session.note !== '' && (
+            <AppText variant="subhead" color="textSecondary">
+              {session.note}
+            </AppText>
+          )}
+        </View>
+        {isScheduled(session) ? (
+          <>
+            <View accessible style={styles.count}>
+              <AppText variant="figure">{bookedSpots}</AppText>
+              <AppText variant="subhead" color="textSecondary">
+                {t(hasEnded ? 'schedule.session.attended' : 'schedule.session.reserved', {
+                  count: capacity,
+                })}
+              </AppText>
+            </View>
+            <Meter
+              total={capacity}
+              segments={[{ value: bookedSpots, color: 'primary' }]}
+              style={styles.meter}
+            />
+          </>
+        ) : (
+          <Chip
+            tone="danger"
+            icon="close-circle"
+            label={t('timetable.cancelled')}
+            style={styles.chip}
+          />
+        )}
+        {waitlistedSpots > 0 && (
+          <Chip
+            tone="accent"
+            icon="hourglass"
+            label={t('schedule.session.waiting', { count: waitlistedSpots })}
+            style={styles.chip}
+          />
+        )}
+      </Card>
+      <RowGroup>
+        <Row
+          leading={<IconTile icon="people" color="green" />}
+          title={t('schedule.session.openRoster')}
+          onPress={onOpenRoster}
+        />
+        {isChangeable && (
+          <Row
+            leading={<IconTile icon="pencil" />}
+            title={t('schedule.edit.title')}
+            onPress={() => onAction('edit')}
+          />
+        )}
+        {isChangeable && (
+          <Row
+            leading={<IconTile icon="ban" color="gold" />}
+            title={t('schedule.cancel.action')}
+            onPress={() => onAction('cancel')}
+          />
+        )}
+        {!hasReservations && (
+          <Row
+            leading={<IconTile icon="trash" color="red" />}
+            title={t('schedule.delete.action')}
+            titleColor="danger"
+            onPress={() => onAction('delete')}
+          />
+        )}
+      </RowGroup>
+      {hasReservations && isChangeable && (
+        <AppText variant="footnote" color="textSecondary" style={styles.footnote}>
+          {t('errors.SESSION_HAS_RESERVATIONS')}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  meter: { height: sizes.meter * 2 },
+  chip: { alignSelf: 'flex-start' },
+  footnote: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/network/ConfirmSheet';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useRemoveStaff } from '@/hooks/useStaff';
+import type { StaffMember } from '@/lib/api/schema';
+
+interface RemoveStaffSheetProps {
+  mosqueId: string;
+  member: StaffMember;
+  isLastAdmin: boolean;
+  onClose: () => void;
+}
+
+export const RemoveStaffSheet = ({
+  mosqueId,
+  member,
+  isLastAdmin,
+  onClose,
+}: RemoveStaffSheetProps) => {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const removal = useRemoveStaff(mosqueId, member.userId);
+  const name = member.displayName ?? member.email;
+  const adminConsequence = isLastAdmin ? 'lastAdmin' : 'admin';
+  const consequence = member.role === 'volunteer' ? 'volunteer' : adminConsequence;
+
+  return (
+    <ConfirmSheet
+      title={t('profile.staff.removeTitle')}
+      message={t(`profile.staff.removeMessage.${consequence}`, { name })}
+      confirmLabel={t('profile.staff.removeConfirm')}
+      mutation={removal}
+      onConfirm={() =>
+        removal.mutate(undefined, {
+          onSuccess: () => {
+            onClose();
+            showToast({ title: t('profile.staff.removed', { name }) });
+          },
+        })
+      }
+      onClose={onClose}
+    />
+  );
+};
