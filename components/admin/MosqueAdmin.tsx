@@ -69,6 +69,7 @@ export const MosqueAdmin = ({ mosque, role }: MosqueAdminProps) => {
       )}
       {tab === 'roster' && (
         <RosterPanel
+          key={params.sessionId}
           mosque={mosque}
           role={role}
           initialSessionId={params.sessionId}
