@@ -11,10 +11,21 @@ export const TOMORROW = '2027-01-16';
 /** Returns the instant of `time` (`HH:MM`) in London. */
 export const toInstant = (time: string, date = TODAY): string => `${date}T${time}:00Z`;
 
+/** Returns `toInstant` as epoch milliseconds. */
+export const toEpochMs = (time: string, date = TODAY): number => Date.parse(toInstant(time, date));
+
 /** The instant at which every test starts. */
 export const START_TIME = toInstant('12:00');
 
 export const MOSQUE_POSITION = { lat: 52.47, lng: -1.856 };
+
+export const MOSQUE_FIELDS = {
+  name: 'Masjid al-Falah',
+  area: 'Small Heath',
+  addressText: '12 Orchard Road',
+  timezone: 'Europe/London',
+  ...MOSQUE_POSITION,
+};
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
@@ -79,14 +90,7 @@ export class TestData {
   ): Promise<TestMosque> {
     const admin = requester ?? (await this.createUser({ displayName: 'Imran' }));
     const mosque = await admin.request('POST /mosques', {
-      body: {
-        name: 'Masjid al-Falah',
-        area: 'Small Heath',
-        addressText: '12 Orchard Road',
-        timezone: 'Europe/London',
-        ...MOSQUE_POSITION,
-        ...fields,
-      },
+      body: { ...MOSQUE_FIELDS, ...fields },
     });
     return { ...mosque, admin };
   }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   data,
+  expireRequestTimeout,
   fillField,
   findButton,
   openApp,
@@ -12,7 +13,6 @@ import {
 } from '../testApp';
 
 const EMAIL = 'maryam@example.com';
-const REQUEST_TIMEOUT_MS = 10_000;
 
 const submitEmail = async (email = EMAIL) => {
   await fillField('E-mail address', email);
@@ -44,7 +44,7 @@ describe('e-mail step', () => {
 
     await submitEmail(` ${EMAIL} `);
 
-    expect(await screen.findByText(/We sent a code to maryam@example.com\./)).toBeOnTheScreen();
+    expect(await screen.findByText(`We sent a code to ${EMAIL}`)).toBeOnTheScreen();
   });
 
   test('a malformed address is refused without a request', async () => {
@@ -82,7 +82,7 @@ describe('e-mail step', () => {
     await openApp();
     await submitEmail();
 
-    await advanceTime(REQUEST_TIMEOUT_MS);
+    await expireRequestTimeout();
 
     expect(await screen.findByText(/took too long to answer/)).toBeOnTheScreen();
     expect(await findButton('Try again')).toBeEnabled();
@@ -161,7 +161,7 @@ describe('code step', () => {
     const code = await openCodeStep();
     const restoreRoute = server.override('POST /auth/verify', () => new Promise(() => {}));
     await enterCode(code);
-    await advanceTime(REQUEST_TIMEOUT_MS);
+    await expireRequestTimeout();
     restoreRoute();
 
     await pressButton('Try again');

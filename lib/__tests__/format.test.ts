@@ -1,0 +1,78 @@
+import { languages } from '@/constants/locales';
+import { TODAY, TOMORROW } from '@/test/api/testData';
+import { buildSession } from '@/test/factories';
+
+import { createFormatter, formatCheckInCode, joinDetails } from '../format';
+import { createI18n } from '../i18n';
+
+const createEnglishFormatter = (is24Hour = false) =>
+  createFormatter(createI18n('en').t, languages.en.dateLocale, is24Hour);
+
+const formatter = createEnglishFormatter();
+
+test.each([
+  ['00:05', '12:05 AM'],
+  ['07:00', '7:00 AM'],
+  ['12:00', '12:00 PM'],
+  ['23:59', '11:59 PM'],
+])('%s is %s on a 12-hour clock', (localTime, expected) => {
+  expect(formatter.formatTime(localTime)).toBe(expected);
+});
+
+test('a 24-hour clock shows the time unchanged', () => {
+  expect(createEnglishFormatter(true).formatTime('13:30')).toBe('13:30');
+});
+
+test.each([
+  [0, 'GMT', '1:30 PM'],
+  [60, 'CET', '1:30 PM CET'],
+])(
+  'on a phone in UTC, a session at offset %d (%s) is "%s"',
+  (utcOffsetMinutes, zoneLabel, expected) => {
+    expect(formatter.formatSessionTime(buildSession({ utcOffsetMinutes, zoneLabel }))).toBe(
+      expected,
+    );
+  },
+);
+
+test.each([
+  [TODAY, 'Today'],
+  [TOMORROW, 'Tomorrow'],
+  ['2027-01-17', 'Sun 17 Jan'],
+])('the relative date of %s is "%s"', (date, expected) => {
+  expect(formatter.formatRelativeDate(date, TODAY, 'short')).toBe(expected);
+});
+
+test.each([
+  [0, '1 Ramadan 1446'],
+  [-1, '29 Sha‘ban 1446'],
+  [2, '3 Ramadan 1446'],
+])('1 March 2025 with a Hijri offset of %d is %s', (offsetDays, expected) => {
+  expect(formatter.formatHijriDate('2025-03-01', offsetDays)).toBe(expected);
+});
+
+test.each([
+  [59, '59 min'],
+  [60, '1 h'],
+  [90, '1 h 30 min'],
+  [24 * 60, '1 day'],
+  [72 * 60, '3 days'],
+])('%d minutes is "%s"', (minutes, expected) => {
+  expect(formatter.formatDuration(minutes)).toBe(expected);
+});
+
+test.each([
+  [400, '0.4 km'],
+  [12_340, '12.3 km'],
+  [163_400, '163 km'],
+])('%d m is "%s"', (distanceM, expected) => {
+  expect(formatter.formatDistance(distanceM)).toBe(expected);
+});
+
+test('a check-in code is shown in two groups', () => {
+  expect(formatCheckInCode('K7M4PX29')).toBe('K7M4 PX29');
+});
+
+test('joinDetails leaves out empty parts', () => {
+  expect(joinDetails('Aston', '', null, false, '0.4 km')).toBe('Aston · 0.4 km');
+});
