@@ -38,13 +38,14 @@ export default function RootLayout() {
       <KeyboardProvider>
         <PreferencesProvider initialPreferences={startupState.preferences}>
           <ClockProvider>
-            
-              <AuthProvider initialState={startupState.authState} offlineCache={startupState.offlineCache}>
-                <ToastProvider>
-                  <RootStack />
-                </ToastProvider>
-              </AuthProvider>
-            
+            <AuthProvider
+              initialState={startupState.authState}
+              offlineCache={startupState.offlineCache}
+            >
+              <ToastProvider>
+                <RootStack />
+              </ToastProvider>
+            </AuthProvider>
           </ClockProvider>
         </PreferencesProvider>
       </KeyboardProvider>

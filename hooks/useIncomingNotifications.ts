@@ -23,7 +23,12 @@ export const useIncomingNotifications = (): void => {
     () =>
       pushGateway.onReceive((message) => {
         invalidateBookingQueries(queryClient);
-        showToast({ ...message, icon: 'notifications', tone: 'accent', onPress: openMyReservations });
+        showToast({
+          ...message,
+          icon: 'notifications',
+          tone: 'accent',
+          onPress: openMyReservations,
+        });
       }),
     [pushGateway, queryClient, showToast],
   );

@@ -46,5 +46,17 @@ export const useLocalReminders = (isPushExpected: boolean): void => {
       .filter((reservation) => isEnabled && needsReminder(reservation, now))
       .map(toReminder);
     notifications.replaceReminders(reminders).catch(crashReporter.recordError);
-  }, [reservations, syncedAt, remindersOn, permissionState, isPushExpected, t, formatSessionTime, clock, getDeviceTime, notifications, crashReporter]);
+  }, [
+    reservations,
+    syncedAt,
+    remindersOn,
+    permissionState,
+    isPushExpected,
+    t,
+    formatSessionTime,
+    clock,
+    getDeviceTime,
+    notifications,
+    crashReporter,
+  ]);
 };

@@ -17,10 +17,11 @@ export default function SignedInLayout() {
     return <DisplayNameStep />;
   }
   return (
-    <><AppStack>
-      <Stack.Screen name="(tabs)" />
-    </AppStack>
-<NotificationSync />
-</>
+    <>
+      <AppStack>
+        <Stack.Screen name="(tabs)" />
+      </AppStack>
+      <NotificationSync />
+    </>
   );
 }

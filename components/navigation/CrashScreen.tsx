@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -17,13 +17,9 @@ const CrashMessage = ({ retry }: Pick<ErrorBoundaryProps, 'retry'>) => {
   const { localStore, crashReporter } = useServices();
   const paddingBottom = useBottomPadding(false);
 
-  const restart = () => {
-    void retry();
-  };
-
   // A separate action, because offline the stored cache holds the only copy of the QR codes.
   const clearCacheAndRestart = () =>
-    createOfflineCache(localStore).remove().then(restart, crashReporter.recordError);
+    createOfflineCache(localStore).remove().then(retry, crashReporter.recordError);
 
   return (
     <Screen>
@@ -32,7 +28,7 @@ const CrashMessage = ({ retry }: Pick<ErrorBoundaryProps, 'retry'>) => {
           icon="alert-circle-outline"
           title={t('notifications.crash.title')}
           message={t('notifications.crash.message')}
-          action={{ label: t('notifications.crash.restart'), onPress: restart }}
+          action={{ label: t('notifications.crash.restart'), onPress: retry }}
         />
         <Button
           variant="plain"

@@ -15,7 +15,9 @@ interface NotificationPromptProps {
 }
 
 /** Explains the notification permission above a reservation that can still cause a message. */
-export const NotificationPrompt = ({ reservation: { status, session } }: NotificationPromptProps) => {
+export const NotificationPrompt = ({
+  reservation: { status, session },
+}: NotificationPromptProps) => {
   const { t } = useTranslation();
   const { isVisible, accept, dismiss } = useNotificationPrompt();
   const isOffline = useIsOffline();

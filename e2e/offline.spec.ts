@@ -1,0 +1,58 @@
+import { formatCheckInCode } from '@/lib/format';
+
+import { expect, test } from './support/fixtures';
+import { waitUntilCached } from './support/offline';
+
+const OFFLINE_BANNER = /^Offline – last updated \d{1,2}:\d\d/;
+
+test('acceptance 11: offline, the list has the banner and Cancel needs a connection', async ({
+  app,
+  data,
+}) => {
+  const { user, reservation } = await data.createReservation();
+  await app.open('/', user);
+  await waitUntilCached(app, reservation.id);
+
+  await app.device.setConnected(false);
+  await app.getTab('My Reservations').click();
+
+  await expect(app.getText(OFFLINE_BANNER).last()).toBeVisible();
+  await app.getButton(/Jumu’ah · 1:30 PM/).click();
+  await expect(app.getButton('Cancel, Needs a connection')).toBeDisabled();
+});
+
+test('a cold start in airplane mode shows a QR code that was never opened', async ({
+  app,
+  data,
+}) => {
+  const { user, reservation } = await data.createReservation();
+  await app.open('/', user);
+  await waitUntilCached(app, reservation.id);
+  await app.device.setConnected(false);
+
+  await app.open('/');
+  await app.getButton(/Your next prayer/).click();
+
+  await expect(app.getField('QR code for check-in')).toBeVisible();
+  await expect(app.getText(formatCheckInCode(reservation.checkInCode!))).toBeVisible();
+});
+
+test('an unreachable server counts as offline until it answers again', async ({
+  app,
+  data,
+  page,
+  server,
+}) => {
+  const { user, session, reservation } = await data.createReservation();
+  await app.open('/reservations', user);
+  await waitUntilCached(app, reservation.id);
+  await page.route(`${server.api.baseUrl}/**`, (route) => route.abort('connectionrefused'));
+  await data.cancelSession(session);
+  await app.device.tapNotification();
+  await expect(app.getText(OFFLINE_BANNER)).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect(app.getText('Cancelled by mosque')).toBeVisible();
+  await expect(app.getText(/last updated/)).toBeHidden();
+});
