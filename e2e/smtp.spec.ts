@@ -63,7 +63,7 @@ const test = base.extend<Fixtures, { backend: Backend }>({
         disableReverseLookup: true,
         onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
         onData: async (stream, { envelope, user, secure }, callback) => {
-          const recipient = envelope.rcptTo[0].address;
+          const recipient = envelope.rcptTo[0]!.address;
           const source = await text(stream);
           messages.push({ recipient, username: user, isEncrypted: secure, source });
           callback();

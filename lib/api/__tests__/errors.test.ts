@@ -8,7 +8,7 @@ const createAxiosError = (code: string, data?: unknown) =>
     code,
     undefined,
     undefined,
-    data === undefined ? undefined : ({ data } as AxiosResponse),
+    data === undefined ? undefined : ({ data } as AxiosResponse<never>),
   );
 
 test("an error response keeps the server's code and body", () => {
