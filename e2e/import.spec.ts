@@ -42,6 +42,20 @@ test('a worshipper reserves a session that the administrator imported', async ({
   await expect(app.getText('Reserved')).toBeVisible();
 });
 
+test('the schedule lists the imported sessions after the last step', async ({ app, data }) => {
+  const mosque = await data.createMosque();
+  await app.device.setPickedFile('timetable.csv', TIMETABLE_CSV);
+  await app.open(`/admin/${mosque.id}`, mosque.admin);
+
+  await app.getButton('Import a timetable').click();
+  await app.getButton('Choose a file').click();
+  await showPreview(app);
+  await app.getButton('Import 5 prayer times').click();
+  await app.getButton('Done').click();
+
+  await expect(app.getButton(/Asr.*3:00 PM/)).toHaveCount(2);
+});
+
 test('the same file has nothing to import a second time', async ({ app, data }) => {
   const mosque = await data.createMosque();
   await importFile(app, mosque);

@@ -1,6 +1,7 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/AuthContext';
+import { useAdminMutation } from '@/hooks/useAdminMutation';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ImportedSession, TimetableImportResult } from '@/lib/api/schema';
 import { importTimetable, previewTimetable, type PreviewOptions } from '@/lib/api/timetableImport';
@@ -27,22 +28,11 @@ export const useTimetablePreview = (upload: TimetableUpload, options: PreviewOpt
   });
 };
 
+/** Calls `onImported` also when the user has left the step that started the import. */
 export const useImportTimetable = (
   mosqueId: string,
-  onSuccess: (result: TimetableImportResult) => void,
-) => {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: (sessions: ImportedSession[]) => importTimetable(client, mosqueId, { sessions }),
-    onSuccess,
-    // An import that timed out may have been saved.
-    onSettled: () => {
-      const { admin, mosques, timetables, reservations } = queryKeys;
-      for (const queryKey of [admin, mosques, timetables, reservations]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-    },
-  });
-};
+  onImported: (result: TimetableImportResult) => void,
+) =>
+  useAdminMutation((client, sessions: ImportedSession[]) =>
+    importTimetable(client, mosqueId, { sessions }).then(onImported),
+  );

@@ -1,12 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { PreviewSession, TimetablePreview } from '@/lib/api/schema';
-
-import { TOMORROW } from '../api/testData';
 import {
-  advanceTime,
+  chooseFile,
+  chooseOption,
+  getPreviewField,
+  openCapacityStep,
+  openImport,
+  openPreviewStep,
+  PREVIEW_ROUTE,
+  respondWithPreview,
+  START_TIME_COLUMNS,
+} from '../importSteps';
+import {
   data,
-  device,
   fillField,
   findButton,
   openApp,
@@ -15,86 +21,6 @@ import {
   services,
   setConnected,
 } from '../testApp';
-
-const PREVIEW_ROUTE = 'POST /mosques/{mosqueId}/timetable/preview';
-const IMPORT_ROUTE = 'POST /mosques/{mosqueId}/timetable/import';
-const REQUEST_TIMEOUT_MS = 10_000;
-const SHEET_ANIMATION_MS = 500;
-
-const buildSession = (fields: Partial<PreviewSession> = {}): PreviewSession => ({
-  date: TOMORROW,
-  prayer: 'asr',
-  localTime: '15:00',
-  isPast: false,
-  outcome: 'new',
-  previousLocalTime: null,
-  skipReason: null,
-  ...fields,
-});
-
-const buildPreview = (fields: Partial<TimetablePreview> = {}): TimetablePreview => ({
-  sessions: [buildSession()],
-  rowErrors: [],
-  columns: [
-    { index: 1, header: 'Asr Begins', samples: ['2:30'] },
-    { index: 2, header: 'Asr Jamaat', samples: ['3:00'] },
-  ],
-  prayerColumns: [{ prayer: 'asr', columnIndex: 2, isStartTime: false, listsChangesOnly: false }],
-  year: null,
-  month: null,
-  dateOrder: null,
-  hasWeekdayMismatch: false,
-  ...fields,
-});
-
-const START_TIME_COLUMNS: TimetablePreview['prayerColumns'] = [
-  { prayer: 'asr', columnIndex: 1, isStartTime: true, listsChangesOnly: false },
-];
-
-const respondWithPreview = (fields?: Partial<TimetablePreview>) =>
-  server.override(PREVIEW_ROUTE, () => buildPreview(fields));
-
-const getPreviewField = (name: string) =>
-  (server.getRequests(PREVIEW_ROUTE).at(-1)?.body as unknown as FormData).get(name);
-
-const openImport = async () => {
-  const mosque = await data.createMosque();
-  await openApp(`/admin/${mosque.id}/import`, mosque.admin);
-};
-
-const chooseFile = async () => {
-  await openImport();
-  await pressButton('Choose a file');
-};
-
-const chooseOption = async (rowName: RegExp, optionName: string | RegExp) => {
-  await pressButton(rowName);
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
-  await advanceTime(SHEET_ANIMATION_MS);
-};
-
-const openCapacityStep = async () => {
-  await chooseFile();
-  await pressButton('Continue');
-  await fillField('Spots per prayer', '120');
-};
-
-const openPreviewStep = async (fields?: Partial<TimetablePreview>) => {
-  respondWithPreview(fields);
-  await openCapacityStep();
-  await pressButton('Show preview');
-};
-
-beforeEach(() => {
-  device.setState({ pickedFile: { name: 'timetable.csv', bytes: [0] } });
-  respondWithPreview();
-  server.override(IMPORT_ROUTE, ({ body }) => ({
-    createdCount: body.sessions.length,
-    changedCount: 0,
-    unchangedCount: 0,
-    skippedCount: 0,
-  }));
-});
 
 describe('file step', () => {
   it('is closed to a worshipper', async () => {
@@ -250,91 +176,5 @@ describe('capacity step', () => {
     await pressButton('Continue');
 
     expect(await findButton('Show preview')).toBeOnTheScreen();
-  });
-});
-
-describe('preview step', () => {
-  it('shows the previous time of a changed session', async () => {
-    await openPreviewStep({
-      sessions: [buildSession({ outcome: 'changed', previousLocalTime: '14:45' })],
-    });
-
-    expect(await screen.findByText('Was 2:45 PM')).toBeOnTheScreen();
-  });
-
-  it('explains a skipped session', async () => {
-    await openPreviewStep({
-      sessions: [buildSession({ outcome: 'skipped', skipReason: 'cancelled_session' })],
-    });
-
-    expect(await screen.findByText('Asr has a cancelled session on this day.')).toBeOnTheScreen();
-  });
-
-  it('lists a bad row with its number and cause', async () => {
-    await openPreviewStep({
-      rowErrors: [
-        { sheetName: null, rowNumber: 61, code: 'INVALID_DATE', prayer: null, value: '29 Feb' },
-      ],
-    });
-
-    expect(await screen.findByText('Row 61')).toBeOnTheScreen();
-    expect(screen.getByText('“29 Feb” is not a valid date.')).toBeOnTheScreen();
-  });
-
-  it('opens on the first week that changes', async () => {
-    await openPreviewStep({
-      sessions: [buildSession({ outcome: 'unchanged' }), buildSession({ date: '2027-01-18' })],
-    });
-
-    expect(await screen.findByText('Monday 18 January')).toBeOnTheScreen();
-  });
-
-  it('pages to the next week', async () => {
-    await openPreviewStep({ sessions: [buildSession(), buildSession({ date: '2027-01-18' })] });
-
-    await pressButton('Next week');
-
-    expect(await screen.findByText('Monday 18 January')).toBeOnTheScreen();
-  });
-
-  it('offers no import when nothing would change', async () => {
-    await openPreviewStep({ sessions: [buildSession({ outcome: 'unchanged' })] });
-
-    expect(await findButton('Nothing to import')).toBeDisabled();
-  });
-
-  it('sends unchanged sessions too, and gives Jumu’ah its own capacity', async () => {
-    respondWithPreview({
-      sessions: [buildSession({ prayer: 'jumuah' }), buildSession({ outcome: 'unchanged' })],
-    });
-    await openCapacityStep();
-    await fillField('Spots per Jumu’ah (optional)', '400');
-    await pressButton('Show preview');
-
-    await pressButton('Import 1 prayer time');
-
-    expect(server.getRequests(IMPORT_ROUTE)[0]?.body.sessions).toMatchObject([
-      { prayer: 'jumuah', capacity: 400 },
-      { prayer: 'asr', capacity: 120 },
-    ]);
-  });
-
-  it('shows the result of the import', async () => {
-    await openPreviewStep();
-
-    await pressButton('Import 1 prayer time');
-
-    expect(await screen.findByText('Timetable imported')).toBeOnTheScreen();
-    expect(screen.getByLabelText('1 new')).toBeOnTheScreen();
-  });
-
-  it('says that importing again is safe after a timeout', async () => {
-    await openPreviewStep();
-    server.stall(IMPORT_ROUTE);
-
-    await pressButton('Import 1 prayer time');
-    await advanceTime(REQUEST_TIMEOUT_MS);
-
-    expect(await screen.findByText(/Importing again is safe/)).toBeOnTheScreen();
   });
 });

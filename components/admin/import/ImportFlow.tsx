@@ -11,7 +11,6 @@ import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard
 import { useServices } from '@/contexts/ServicesContext';
 import type { TimetableUpload } from '@/hooks/useTimetableImport';
 import type { Mosque, TimetableImportResult } from '@/lib/api/schema';
-import { playHaptic } from '@/lib/haptics';
 
 interface ImportFlowProps {
   mosque: Mosque;
@@ -34,10 +33,7 @@ export const ImportFlow = ({ mosque }: ImportFlowProps) => {
           upload={upload}
           form={form}
           onChooseAnotherFile={() => setUpload(null)}
-          onImported={(importResult) => {
-            playHaptic('success');
-            setResult(importResult);
-          }}
+          onImported={setResult}
         />
       ) : (
         <>

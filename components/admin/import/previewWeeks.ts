@@ -1,8 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-
 import type { ImportOutcome, PreviewSession } from '@/lib/api/schema';
+import { getWeekStart } from '@/lib/schedule';
 
 export interface PreviewWeek {
   firstDate: string;
@@ -14,11 +11,11 @@ export interface PreviewWeek {
 export const groupByWeek = (sessions: PreviewSession[]): PreviewWeek[] => {
   const weeks = new Map<string, PreviewWeek>();
   for (const session of sessions) {
-    const monday = format(startOfISOWeek(parseISO(session.date)), 'yyyy-MM-dd');
-    const week = weeks.get(monday) ?? { firstDate: session.date, lastDate: '', sessions: [] };
+    const weekStart = getWeekStart(session.date);
+    const week = weeks.get(weekStart) ?? { firstDate: session.date, lastDate: '', sessions: [] };
     week.lastDate = session.date;
     week.sessions.push(session);
-    weeks.set(monday, week);
+    weeks.set(weekStart, week);
   }
   return [...weeks.values()];
 };
