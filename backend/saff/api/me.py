@@ -28,10 +28,11 @@ def get_me(context: RequestContext) -> User:
 @route(blueprint, "PATCH", "/me", Permission.USER)
 def update_me(context: RequestContext, body: UserUpdate) -> User:
     """`pushToken` belongs to the current sign-in; null removes it."""
-    if "push_token" in body.model_fields_set:
-        tokens.set_push_token(context.connection, context.token_id, body.push_token)
     changes = body.model_dump(exclude_unset=True, exclude={"push_token"})
     user = accounts.update_profile(context.connection, context.user, changes)
+    # Last, because this can lock another user's token, and tokens are locked after sessions.
+    if "push_token" in body.model_fields_set:
+        tokens.set_push_token(context.connection, context.token_id, body.push_token)
     return build_user(context.services, context.connection, user)
 
 

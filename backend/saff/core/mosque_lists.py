@@ -131,7 +131,7 @@ def list_managed(
     is_operator = Role.OPERATOR in role_by_mosque_id.values()
     condition = match_all_words(Mosque.search_text, query)
     if scope is ManagedMosqueScope.MINE:
-        condition &= Mosque.id.in_(select(RoleGrant.mosque_id).where(RoleGrant.user_id == user_id))
+        condition &= is_any_of(Mosque.id, list(filter(None, role_by_mosque_id)))
     else:
         access.require_operator(connection, user_id)
     if scope is ManagedMosqueScope.PENDING:
