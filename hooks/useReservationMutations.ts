@@ -6,8 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/AuthContext';
-import { useServices } from '@/contexts/ServicesContext';
-import { usePermission } from '@/hooks/usePermission';
+import { useMeasurePosition } from '@/hooks/useMeasurePosition';
 import { queryKeys } from '@/lib/api/queryKeys';
 import {
   cancelReservation,
@@ -24,7 +23,6 @@ import type {
 } from '@/lib/api/schema';
 import { invalidateBookingQueries } from '@/lib/cache/invalidation';
 import { playHaptic } from '@/lib/haptics';
-import { PositionError } from '@/lib/positionError';
 
 /** Puts the saved reservation on the first page. Screens sort the list themselves. */
 const cacheReservation = (queryClient: QueryClient, reservation: Reservation) => {
@@ -46,6 +44,7 @@ const cacheReservation = (queryClient: QueryClient, reservation: Reservation) =>
 /** Refetches after a failure too: a refusal or a timeout means that the cache may be wrong. */
 const useReservationMutation = <Variables = void>(
   mutationFn: (variables: Variables) => Promise<Reservation>,
+  onSaved?: () => void,
 ) => {
   const queryClient = useQueryClient();
 
@@ -54,6 +53,7 @@ const useReservationMutation = <Variables = void>(
     onSuccess: (reservation) => {
       playHaptic('success');
       cacheReservation(queryClient, reservation);
+      onSaved?.();
     },
     onError: () => playHaptic('error'),
     onSettled: () => invalidateBookingQueries(queryClient),
@@ -82,29 +82,20 @@ export const useUpdateReservation = (reservationId: string) => {
   );
 };
 
-export const useCancelReservation = (reservationId: string) => {
+/** `onCancelled` runs even though the cancellation unmounts the sheet that requested it. */
+export const useCancelReservation = (reservationId: string, onCancelled: () => void) => {
   const client = useApiClient();
 
-  return useReservationMutation(() => cancelReservation(client, reservationId));
+  return useReservationMutation(() => cancelReservation(client, reservationId), onCancelled);
 };
 
 /** Rejects with a `PositionError` when the device cannot prove where it is. */
 export const useSelfCheckIn = ({ id, mosque }: Reservation) => {
   const client = useApiClient();
-  const { location } = useServices();
-  const permission = usePermission('location');
+  const measurePosition = useMeasurePosition();
 
   return useReservationMutation(async () => {
-    if ((await permission.request()) !== 'granted') {
-      throw new PositionError('denied');
-    }
-    const position = await location.getPosition('precise');
-    if (!position) {
-      throw new PositionError('unavailable');
-    }
-    if (position.accuracyM !== null && position.accuracyM > mosque.checkInRadiusM) {
-      throw new PositionError('inaccurate');
-    }
-    return checkInReservation(client, id, { lat: position.lat, lng: position.lng });
+    const { lat, lng } = await measurePosition(mosque.checkInRadiusM);
+    return checkInReservation(client, id, { lat, lng });
   });
 };

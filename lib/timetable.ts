@@ -1,5 +1,5 @@
 import type { SkyName } from '@/constants/colors';
-import type { Prayer, PrayerSession, TimetableSession } from '@/lib/api/schema';
+import type { MosqueStatus, Prayer, PrayerSession, TimetableSession } from '@/lib/api/schema';
 import { hasPassed } from '@/lib/clock';
 import { addDays } from '@/lib/localDate';
 
@@ -25,6 +25,7 @@ export type SessionState =
   | 'passed'
   | 'waitlisted'
   | 'groupHeld'
+  | 'mosqueUnavailable'
   | 'waitlistOpen'
   | 'full'
   | 'available';
@@ -33,7 +34,11 @@ export type SessionState =
 export const canJoinWaitlist = (session: TimetableSession, now: number): boolean =>
   session.groupReservation === null && !hasPassed(session.waitlistClosesAt, now);
 
-export const getSessionState = (session: TimetableSession, now: number): SessionState => {
+export const getSessionState = (
+  session: TimetableSession,
+  mosqueStatus: MosqueStatus,
+  now: number,
+): SessionState => {
   const isOwnSession = session.groupReservation?.sessionId === session.id;
   if (session.status === 'cancelled') {
     return 'cancelled';
@@ -49,6 +54,9 @@ export const getSessionState = (session: TimetableSession, now: number): Session
   }
   if (session.groupHeld) {
     return 'groupHeld';
+  }
+  if (mosqueStatus !== 'approved') {
+    return 'mosqueUnavailable';
   }
   if (session.spotsLeft === 0) {
     return canJoinWaitlist(session, now) ? 'waitlistOpen' : 'full';

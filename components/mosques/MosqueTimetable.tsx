@@ -116,7 +116,7 @@ export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
         keyExtractor={(session) => session.id}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === daySessions.length - 1}>
-            <SessionRow session={item} />
+            <SessionRow session={item} mosqueStatus={mosque.status} />
           </RowGroupItem>
         )}
         ListHeaderComponent={header}

@@ -33,6 +33,7 @@ export const SessionAvailability = ({ session, state }: SessionAvailabilityProps
       return <Chip tone="accent" icon="hourglass" label={t('common.status.waitlisted')} />;
     case 'passed':
     case 'cancelled':
+    case 'mosqueUnavailable':
       return (
         <AppText variant="footnote" color="textSecondary">
           {t(`timetable.${state}`)}

@@ -9,7 +9,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { TimetableSession } from '@/lib/api/schema';
+import type { MosqueStatus, TimetableSession } from '@/lib/api/schema';
 import { getZoneLabel } from '@/lib/format';
 import { getSessionState, type SessionState } from '@/lib/timetable';
 
@@ -28,13 +28,14 @@ const getHref = (session: TimetableSession, state: SessionState): Href | null =>
 
 interface SessionRowProps {
   session: TimetableSession;
+  mosqueStatus: MosqueStatus;
 }
 
-export const SessionRow = ({ session }: SessionRowProps) => {
+export const SessionRow = ({ session, mosqueStatus }: SessionRowProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatter();
-  const state = useClockSelector((now) => getSessionState(session, now));
+  const state = useClockSelector((now) => getSessionState(session, mosqueStatus, now));
   const href = getHref(session, state);
   const isReserved = state === 'reserved';
   const isGreyed = !isReserved && state !== 'available';

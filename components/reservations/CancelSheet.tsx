@@ -19,8 +19,11 @@ export const CancelSheet = ({
   const { t } = useTranslation();
   const { formatSessionTime } = useFormatter();
   const showToast = useShowToast();
-  const cancellation = useCancelReservation(id);
+
   const keyPrefix = status === 'waitlisted' ? 'reservations.leave' : 'reservations.cancel';
+  const cancellation = useCancelReservation(id, () =>
+    showToast({ title: t(`${keyPrefix}.saved`) }),
+  );
 
   return (
     <ConfirmSheet
@@ -33,14 +36,7 @@ export const CancelSheet = ({
       confirmLabel={t(`${keyPrefix}.confirm`)}
       dismissLabel={t(`${keyPrefix}.dismiss`)}
       mutation={cancellation}
-      onConfirm={() =>
-        cancellation.mutate(undefined, {
-          onSuccess: () => {
-            onClose();
-            showToast({ title: t(`${keyPrefix}.saved`) });
-          },
-        })
-      }
+      onConfirm={cancellation.mutate}
       onClose={onClose}
     />
   );

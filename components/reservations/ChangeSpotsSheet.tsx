@@ -20,15 +20,17 @@ export const ChangeSpotsSheet = ({ reservation, onClose }: ChangeSpotsSheetProps
   const { t } = useTranslation();
   const showToast = useShowToast();
   const update = useUpdateReservation(reservation.id);
-  const [chosenSpots, setChosenSpots] = useState(reservation.spots);
-  const [attendeeNote, setAttendeeNote] = useState(reservation.attendeeNote);
+  // Only edited fields are sent, so that a change from another phone is not overwritten.
+  const [chosenSpots, setChosenSpots] = useState<number>();
+  const [editedNote, setEditedNote] = useState<string>();
+  const attendeeNote = editedNote ?? reservation.attendeeNote;
   const maximumSpots = getMaximumSpots(reservation);
-  const spots = Math.min(chosenSpots, maximumSpots);
+  const spots = Math.min(chosenSpots ?? reservation.spots, maximumSpots);
   const isNoteChanged = attendeeNote !== reservation.attendeeNote;
 
   const saveChanges = () =>
     update.mutate(
-      { spots, attendeeNote },
+      { spots: chosenSpots === undefined ? undefined : spots, attendeeNote: editedNote },
       {
         onSuccess: () => {
           onClose();
@@ -61,7 +63,7 @@ export const ChangeSpotsSheet = ({ reservation, onClose }: ChangeSpotsSheetProps
         spotsLeft={reservation.session.spotsLeft}
         onChange={setChosenSpots}
       />
-      <AttendeeNoteField value={attendeeNote} onChangeText={setAttendeeNote} />
+      <AttendeeNoteField value={attendeeNote} onChangeText={setEditedNote} />
     </FormSheet>
   );
 };

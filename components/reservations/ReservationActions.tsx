@@ -26,13 +26,15 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
   const clock = useClock();
   const { status, session, mosque } = reservation;
   const { data: sessions = [] } = useTimetable(mosque.id);
-  const [openSheet, setOpenSheet] = useState<'change' | 'switch' | 'cancel' | null>(null);
+  const [chosenSheet, setChosenSheet] = useState<'change' | 'switch' | 'cancel' | null>(null);
   const isLocked = useClockSelector((now) => hasPassed(session.locksAt, now));
   const hasAlternatives = useClockSelector(
     (now) => listAlternativeSessions(reservation, sessions, now).length > 0,
   );
   const canSwitch = status === 'reserved' && !isLocked && hasAlternatives;
-  const sheetProps = { reservation, onClose: () => setOpenSheet(null) };
+  // A sheet closes by itself when a refetch shows that the reservation has ended.
+  const openSheet = isActive(reservation) || status === 'waitlisted' ? chosenSheet : null;
+  const sheetProps = { reservation, onClose: () => setChosenSheet(null) };
   const buttonProps = { isCompact: canSwitch, isDisabled: isLocked, style: styles.button };
 
   return (
@@ -45,21 +47,21 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
               {...buttonProps}
               variant="outlined"
               label={t('reservations.change.action')}
-              onPress={() => setOpenSheet('change')}
+              onPress={() => setChosenSheet('change')}
             />
             {canSwitch && (
               <WriteButton
                 {...buttonProps}
                 variant="outlined"
                 label={t('reservations.switch.action')}
-                onPress={() => setOpenSheet('switch')}
+                onPress={() => setChosenSheet('switch')}
               />
             )}
             <WriteButton
               {...buttonProps}
               variant="dangerOutlined"
               label={t('reservations.cancel.action')}
-              onPress={() => setOpenSheet('cancel')}
+              onPress={() => setChosenSheet('cancel')}
             />
           </View>
           {isLocked && (
@@ -78,7 +80,7 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
         <WriteButton
           variant="dangerOutlined"
           label={t('reservations.leave.action')}
-          onPress={() => setOpenSheet('cancel')}
+          onPress={() => setChosenSheet('cancel')}
         />
       )}
       {openSheet === 'change' && <ChangeSpotsSheet {...sheetProps} />}

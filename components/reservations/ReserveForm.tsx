@@ -30,7 +30,7 @@ export const ReserveForm = ({ mosque, session, banner }: ReserveFormProps) => {
   const { t } = useTranslation();
   const { formatSessionTime } = useFormatter();
   const showToast = useShowToast();
-  const state = useClockSelector((now) => getSessionState(session, now));
+  const state = useClockSelector((now) => getSessionState(session, mosque.status, now));
   const form = useBookingForm(mosque, session, ({ id, status, spots }) => {
     router.replace(`/reservation/${id}`);
     showToast({

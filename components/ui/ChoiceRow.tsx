@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { OptionList, type Option } from '@/components/ui/OptionList';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import type { Option } from '@/components/ui/OptionList';
 import { Row } from '@/components/ui/Row';
-import { Sheet } from '@/components/ui/Sheet';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -31,16 +31,13 @@ export const ChoiceRow = <Value extends string | number>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <OptionList
-            options={options}
-            value={value}
-            onChange={(nextValue) => {
-              setIsOpen(false);
-              onChange(nextValue);
-            }}
-          />
-        </Sheet>
+        <ChoiceSheet
+          title={title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -26,7 +26,9 @@ test.each([
     { spotsLeft: 0, ...withGroupReservation('other', 'waitlisted') },
   ],
 ] as const)('a 13:30 session that %s, at %s, is %s', (_condition, time, expected, fields) => {
-  expect(getSessionState(buildSession({ id: 'this', ...fields }), toEpochMs(time))).toBe(expected);
+  expect(
+    getSessionState(buildSession({ id: 'this', ...fields }), 'approved', toEpochMs(time)),
+  ).toBe(expected);
 });
 
 test.each([

@@ -12,7 +12,7 @@ import { ReservationActions } from '@/components/reservations/ReservationActions
 import { ReservationPass } from '@/components/reservations/ReservationPass';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
-import { useCheckInPolling } from '@/hooks/useCheckInPolling';
+import { useReservationPolling } from '@/hooks/useReservationPolling';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useReservation } from '@/hooks/useReservations';
 import { useShareReservation } from '@/hooks/useSharing';
@@ -28,7 +28,7 @@ export default function ReservationDetailScreen() {
   const refreshControl = useRefreshControl(query.refetch);
   const shareReservation = useShareReservation();
   const reservation = query.data;
-  useCheckInPolling(reservation, query.refetch);
+  useReservationPolling(reservation, query.refetch);
 
   if (!reservation) {
     return (
@@ -60,8 +60,8 @@ export default function ReservationDetailScreen() {
       />
       <ScreenScroll refreshControl={refreshControl} contentContainerStyle={{ gap: spacing.md }}>
         <OfflineBanner query={query} />
-        <NotificationPrompt reservation={reservation} />
         <ReservationPass reservation={reservation} />
+        <NotificationPrompt reservation={reservation} />
         <ReservationActions reservation={reservation} />
       </ScreenScroll>
     </Screen>

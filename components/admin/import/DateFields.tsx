@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceSheet } from '@/components/admin/import/ChoiceSheet';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import type { Option } from '@/components/ui/OptionList';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';

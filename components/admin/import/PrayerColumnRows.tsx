@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceSheet } from '@/components/admin/import/ChoiceSheet';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import {
   DAILY_PRAYERS,
   findPrayerColumn,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceSheet } from '@/components/admin/import/ChoiceSheet';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { PreviewDay } from '@/components/admin/import/PreviewDay';
 import {
   countOutcome,
