@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession, RosterEntry } from '@/lib/api/schema';
 import type { DoorState } from '@/lib/doorSessions';
+import { joinDetails } from '@/lib/format';
 
 /** The wording that the roster and the scanner share. */
 export const useDoorText = () => {
@@ -19,6 +20,9 @@ export const useDoorText = () => {
         date: formatRelativeDate(session.date, today, 'short'),
         time: formatSessionTime(session),
       }),
+
+    formatSessionName: (session: PrayerSession): string =>
+      joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session)),
 
     formatDoorState: (session: PrayerSession, state: DoorState, today: string): string => {
       const localTime =

@@ -12,6 +12,7 @@ import { useApiClient } from '@/contexts/AuthContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { getRoster, getRosterTotals } from '@/lib/api/door';
 import { doorKeys } from '@/lib/api/doorKeys';
+import { getErrorCode } from '@/lib/api/errors';
 import { cursorPaging, flattenPages } from '@/lib/api/paging';
 import type { RosterPage } from '@/lib/api/schema';
 import { MINUTE_MS, SECOND_MS } from '@/lib/clock';
@@ -35,7 +36,9 @@ export const useRosterTotals = (sessionId: string) => {
     queryFn: () => getRosterTotals(client, sessionId),
     enabled: isFocused,
     staleTime: 0,
-    refetchInterval: TOTALS_POLL_INTERVAL_MS,
+    // Polling after a failed first load, or a refusal, would alternate the error with the skeleton.
+    refetchInterval: ({ state }) =>
+      state.data && getErrorCode(state.error) !== 'FORBIDDEN' ? TOTALS_POLL_INTERVAL_MS : false,
   });
 };
 

@@ -59,8 +59,9 @@ export const useScanResultText = (session: PrayerSession, today: string) => {
       case 'wrongSession':
         return {
           title,
-          subject: formatSessionTitle(result.session, today),
-          detail: t('door.result.wrongSessionDetail'),
+          subject: t('door.result.wrongSessionSubject', {
+            session: formatSessionTitle(result.session, today),
+          }),
         };
       case 'windowClosed':
         return hasPassed(result.session.startsAt, clock.getTime())

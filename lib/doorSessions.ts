@@ -6,6 +6,8 @@ export type DoorState = CheckInWindow | 'cancelled';
 export const getDoorState = (session: PrayerSession, now: number): DoorState =>
   session.status === 'cancelled' ? 'cancelled' : getCheckInWindow(session, now);
 
+export const canStillCheckIn = (state: DoorState): boolean => state === 'early' || state === 'open';
+
 /** Today's sessions, and those of the adjacent days whose check-in runs across midnight. */
 export const selectTodaySessions = (
   sessions: PrayerSession[],

@@ -12,7 +12,7 @@ import { spacing } from '@/constants/theme';
 import { useAddWalkIn } from '@/hooks/useDoorMutations';
 import { isUnanswered } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
-import type { DoorState } from '@/lib/doorSessions';
+import { canStillCheckIn, type DoorState } from '@/lib/doorSessions';
 
 interface RosterFooterProps {
   session: PrayerSession;
@@ -27,7 +27,6 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
   const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
   // It outlives the sheet, so that a request with no answer can still be retried with its key.
   const addWalkIn = useAddWalkIn(session.id);
-  const isOver = doorState === 'closed' || doorState === 'cancelled';
   const isUnresolved = isUnanswered(addWalkIn.error);
 
   const openSheet = () => {
@@ -39,7 +38,7 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
 
   return (
     <>
-      {!isHidden && !isOver && (
+      {!isHidden && canStillCheckIn(doorState) && (
         <ScreenFooter>
           {addWalkIn.data && (
             <WalkInUndoNotice entry={addWalkIn.data} onDismiss={addWalkIn.reset} />

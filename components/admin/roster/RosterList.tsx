@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import type { useRoster } from '@/hooks/useRoster';
 import type { PrayerSession, RosterEntry } from '@/lib/api/schema';
-import type { DoorState } from '@/lib/doorSessions';
+import { canStillCheckIn, type DoorState } from '@/lib/doorSessions';
 
 interface RosterListProps {
   session: PrayerSession;
@@ -41,7 +41,7 @@ export const RosterList = ({
         />
       );
     }
-    return doorState === 'early' || doorState === 'open' ? (
+    return canStillCheckIn(doorState) ? (
       <EmptyState
         icon="people-outline"
         title={t('door.roster.emptyTitle')}
@@ -59,7 +59,7 @@ export const RosterList = ({
         items={entries}
         header={header}
         emptyState={renderEmptyState()}
-        hasFooterBelow
+        hasFooterBelow={canStillCheckIn(doorState)}
         keyExtractor={({ id }) => id}
         getItemType={({ status }) => status}
         onViewableItemsChanged={({ viewableItems }) => {

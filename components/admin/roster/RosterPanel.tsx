@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChooseSessionButton } from '@/components/admin/roster/ChooseSessionButton';
 import { RosterFallback } from '@/components/admin/roster/RosterFallback';
 import { SessionChooserSheet } from '@/components/admin/roster/SessionChooserSheet';
 import { SessionRoster } from '@/components/admin/roster/SessionRoster';
 import { ScreenScroll } from '@/components/navigation/ScreenScroll';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSessionSelection } from '@/hooks/useDoorSessions';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -73,7 +73,7 @@ export const RosterPanel = ({
                 onOpenSchedule && { label: t('door.roster.openSchedule'), onPress: onOpenSchedule }
               }
             />
-            <Button variant="plain" label={t('door.roster.chooseOther')} onPress={openChooser} />
+            <ChooseSessionButton onPress={openChooser} />
           </>
         )}
       </ScreenScroll>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RowCheckInButton } from '@/components/admin/roster/RowCheckInButton';
 import { StatusChip } from '@/components/reservations/StatusChip';
@@ -10,11 +10,11 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useDoorText } from '@/hooks/useDoorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession, RosterEntry } from '@/lib/api/schema';
-import type { DoorState } from '@/lib/doorSessions';
+import { canStillCheckIn, type DoorState } from '@/lib/doorSessions';
 import { formatCheckInCode, joinDetails } from '@/lib/format';
 
 /** Below this window width, in units of the text size, the name needs the avatar's room. */
@@ -44,7 +44,7 @@ export const RosterRow = memo(function RosterRow({
   const { status, displayName, checkInCode, checkedInLocalTime, attendeeNote, isWalkIn } = entry;
   const name = formatEntryName(entry);
   const spots = t('common.spots', { count: entry.spots });
-  const isExpected = status === 'reserved' && (doorState === 'early' || doorState === 'open');
+  const isExpected = status === 'reserved' && canStillCheckIn(doorState);
   const checkedInTime = status === 'checked_in' && checkedInLocalTime;
 
   const avatar = displayName ? (
@@ -97,11 +97,7 @@ export const RosterRow = memo(function RosterRow({
           {formatCheckInCode(checkInCode)}
         </AppText>
       )}
-      {attendeeNote !== '' && (
-        <View style={styles.note}>
-          <AppText variant="footnote">{attendeeNote}</AppText>
-        </View>
-      )}
+      {attendeeNote !== '' && <AppText variant="footnote">{attendeeNote}</AppText>}
     </Row>
   );
 });
@@ -109,5 +105,4 @@ export const RosterRow = memo(function RosterRow({
 const styles = StyleSheet.create({
   unnamedAvatar: { borderRadius: radii.round },
   action: { maxWidth: '45%' },
-  note: { paddingTop: spacing.xs / 2 },
 });

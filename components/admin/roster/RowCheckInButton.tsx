@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
 
-import { WriteButton } from '@/components/network/WriteButton';
+import { Button } from '@/components/ui/Button';
 import { useDoorCheckIn, useIsCheckingIn } from '@/hooks/useDoorMutations';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useShowErrorToast } from '@/hooks/useShowErrorToast';
 import { playHaptic } from '@/lib/haptics';
 
@@ -22,6 +23,7 @@ export const RowCheckInButton = ({
   style,
 }: RowCheckInButtonProps) => {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const showErrorToast = useShowErrorToast();
   const { mutateAsync: checkIn } = useDoorCheckIn(sessionId);
   // The list recycles rows, so the mutation's own `isPending` may belong to another code.
@@ -37,14 +39,17 @@ export const RowCheckInButton = ({
     }
   };
 
+  const label = t('door.roster.checkInLabel', { name });
+
+  // The footer states the reason once. As a caption on every row it would crowd out the names.
   return (
-    <WriteButton
+    <Button
       variant="tonal"
       isCompact
       label={t('door.checkIn')}
-      accessibilityLabel={t('door.roster.checkInLabel', { name })}
+      accessibilityLabel={isOffline ? `${label}, ${t('common.needsConnection')}` : label}
       isLoading={isCheckingIn}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isOffline}
       onPress={submitCheckIn}
       style={style}
     />

@@ -14,10 +14,10 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useClock } from '@/contexts/ClockContext';
 import { useDoorWeek, WEEK_DAY_COUNT } from '@/hooks/useDoorSessions';
+import { useDoorText } from '@/hooks/useDoorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
 import { selectTodaySessions } from '@/lib/doorSessions';
-import { joinDetails } from '@/lib/format';
 import { addDays, listDates } from '@/lib/localDate';
 
 /** Six rows, so that the days stay under the finger when a day has fewer sessions. */
@@ -44,7 +44,8 @@ export const SessionChooserSheet = ({
 }: SessionChooserSheetProps) => {
   const { t } = useTranslation();
   const clock = useClock();
-  const { formatDate, formatSessionTime } = useFormatter();
+  const { formatDate } = useFormatter();
+  const { formatSessionName } = useDoorText();
   const [firstDate, setFirstDate] = useState(today);
   const [date, setDate] = useState(isTodayOnly || initialDate < today ? today : initialDate);
   const weekQuery = useDoorWeek(mosqueId, firstDate);
@@ -57,7 +58,7 @@ export const SessionChooserSheet = ({
 
   const toOption = (session: PrayerSession) => ({
     value: session.id,
-    label: joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session)),
+    label: formatSessionName(session),
     detail:
       session.status === 'cancelled'
         ? t('common.status.cancelled')

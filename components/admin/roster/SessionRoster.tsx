@@ -14,6 +14,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDoorSession } from '@/hooks/useDoorSessions';
 import { useDoorText } from '@/hooks/useDoorText';
 import { useRoster } from '@/hooks/useRoster';
+import { getErrorCode } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
 import { getDoorState } from '@/lib/doorSessions';
 
@@ -47,10 +48,12 @@ export const SessionRoster = ({
 
   const { data: session } = sessionQuery;
   const { totalsQuery } = roster;
+  const { data: totals } = totalsQuery;
   const doorState = useClockSelector((now) => session && getDoorState(session, now));
 
-  if (!session || !doorState) {
-    return <RosterFallback query={sessionQuery} onChooseSession={onChooseSession} />;
+  if (!session || !doorState || !totals || getErrorCode(totalsQuery.error) === 'FORBIDDEN') {
+    const query = session ? { ...totalsQuery, refetch: roster.rowsQuery.refetch } : sessionQuery;
+    return <RosterFallback query={query} onChooseSession={onChooseSession} />;
   }
   const nextAction = onShowCurrent && {
     label: t('door.roster.showCurrent'),
@@ -72,7 +75,8 @@ export const SessionRoster = ({
               <TotalsCard
                 session={session}
                 title={formatSessionTitle(session, today)}
-                totals={totalsQuery.data}
+                totals={totals}
+                isBeforeCheckIn={doorState === 'early'}
                 canExport={canExport}
                 onChooseSession={onChooseSession}
               />
@@ -96,7 +100,7 @@ export const SessionRoster = ({
       <RosterFooter
         session={session}
         doorState={doorState}
-        spotsLeft={totalsQuery.data?.spotsLeft ?? session.spotsLeft}
+        spotsLeft={totals.spotsLeft}
         isHidden={isKeyboardVisible}
       />
     </>

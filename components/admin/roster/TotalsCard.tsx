@@ -6,38 +6,41 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { PrayerSession, RosterTotals } from '@/lib/api/schema';
-
-const FIGURES_HEIGHT = 92;
 
 interface FiguresProps {
   totals: RosterTotals;
+  /** Until check-in opens, the headline counts reservations. */
+  isBeforeCheckIn: boolean;
 }
 
-const Figures = ({ totals }: FiguresProps) => {
+const Figures = ({ totals, isBeforeCheckIn }: FiguresProps) => {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   const { capacity, bookedSpots, checkedInSpots, expectedSpots, spotsLeft } = totals;
+  const figure = isBeforeCheckIn ? bookedSpots : checkedInSpots;
+  const caption = isBeforeCheckIn
+    ? t('door.totals.reservedOf', { count: capacity })
+    : t('door.totals.checkedInOf', { count: bookedSpots });
+  // The light scheme's `primary` is too close to its `success` to tell the segments apart.
+  const isLight = scheme === 'light';
 
   return (
     <View style={styles.figures}>
-      <View
-        accessible
-        aria-label={t('door.totals.summary', { checkedIn: checkedInSpots, count: bookedSpots })}
-        style={styles.headline}
-      >
-        <AppText variant="figure">{checkedInSpots}</AppText>
+      <View accessible aria-label={`${figure} ${caption}`} style={styles.headline}>
+        <AppText variant="figure">{figure}</AppText>
         <AppText variant="subhead" color="textSecondary" style={styles.shrink}>
-          {t('door.totals.checkedInOf', { count: bookedSpots })}
+          {caption}
         </AppText>
       </View>
       <Meter
         total={capacity}
         segments={[
           { value: checkedInSpots, color: 'success' },
-          { value: expectedSpots, color: 'primary' },
+          { value: expectedSpots, color: isLight ? 'accent' : 'primary' },
         ]}
         style={styles.meter}
       />
@@ -45,7 +48,7 @@ const Figures = ({ totals }: FiguresProps) => {
         <AppText variant="footnote" color="success">
           {t('door.totals.inside', { spots: checkedInSpots })}
         </AppText>
-        <AppText variant="footnote" color="primary">
+        <AppText variant="footnote" color={isLight ? 'accentText' : 'primary'}>
           {t('door.totals.expected', { spots: expectedSpots })}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
@@ -53,7 +56,7 @@ const Figures = ({ totals }: FiguresProps) => {
         </AppText>
       </View>
       {totals.waitlistedSpots > 0 && (
-        <AppText variant="footnote" color="accentText">
+        <AppText variant="footnote" color="textSecondary">
           {t('door.totals.waitlist', { count: totals.waitlistedSpots })}
         </AppText>
       )}
@@ -61,11 +64,9 @@ const Figures = ({ totals }: FiguresProps) => {
   );
 };
 
-interface TotalsCardProps {
+interface TotalsCardProps extends FiguresProps {
   session: PrayerSession;
   title: string;
-  /** Undefined until the first poll. */
-  totals: RosterTotals | undefined;
   canExport: boolean;
   onChooseSession: () => void;
 }
@@ -74,6 +75,7 @@ export const TotalsCard = ({
   session,
   title,
   totals,
+  isBeforeCheckIn,
   canExport,
   onChooseSession,
 }: TotalsCardProps) => {
@@ -94,7 +96,7 @@ export const TotalsCard = ({
         </Touchable>
         {canExport && <ExportButton session={session} />}
       </View>
-      {totals ? <Figures totals={totals} /> : <SkeletonBlock height={FIGURES_HEIGHT} />}
+      <Figures totals={totals} isBeforeCheckIn={isBeforeCheckIn} />
     </Card>
   );
 };

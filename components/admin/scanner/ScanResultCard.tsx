@@ -3,21 +3,23 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { resultAppearances } from '@/components/admin/scanner/resultAppearances';
+import { Arch } from '@/components/brand/Arch';
 import { WriteButton } from '@/components/network/WriteButton';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { palettes } from '@/constants/colors';
-import { motion, radii, spacing } from '@/constants/theme';
+import { motion, radii, sizes, spacing } from '@/constants/theme';
 import { ThemeScope } from '@/contexts/ThemeContext';
 import type { ScanResultText } from '@/hooks/useScanResultText';
 import { joinDetails } from '@/lib/format';
 import type { ScanResult } from '@/lib/scanning';
 
 const ICON_SIZE = 48;
+const SPOT_ARCH_WIDTH = 16;
 const MIN_CARD_HEIGHT = 148;
 
 interface ScanResultProps {
-  kind: ScanResult['kind'];
+  result: ScanResult;
   text: ScanResultText;
 }
 
@@ -26,8 +28,9 @@ interface ScanResultCardProps extends ScanResultProps {
 }
 
 /** The latest scan, large enough to read at arm's length. */
-export const ScanResultCard = ({ kind, text, onRetry }: ScanResultCardProps) => {
+export const ScanResultCard = ({ result, text, onRetry }: ScanResultCardProps) => {
   const { t } = useTranslation();
+  const { kind } = result;
   const { fill, scheme, icon } = resultAppearances[kind];
 
   return (
@@ -52,7 +55,15 @@ export const ScanResultCard = ({ kind, text, onRetry }: ScanResultCardProps) => 
             </AppText>
           )}
           {text.detail && (
-            <AppText variant={kind === 'checkedIn' ? 'title' : 'body'}>{text.detail}</AppText>
+            <View style={styles.detail}>
+              <AppText variant={kind === 'checkedIn' ? 'title' : 'body'} style={styles.detailText}>
+                {text.detail}
+              </AppText>
+              {kind === 'checkedIn' &&
+                Array.from({ length: result.entry.spots }, (_, index) => (
+                  <Arch key={index} width={SPOT_ARCH_WIDTH} stroke="text" fill="text" />
+                ))}
+            </View>
           )}
           {text.note ? (
             <AppText variant="subhead" numberOfLines={2}>
@@ -67,24 +78,27 @@ export const ScanResultCard = ({ kind, text, onRetry }: ScanResultCardProps) => 
 };
 
 /** An earlier scan, so that its answer is not lost when the next code arrives first. */
-export const ScanResultLine = ({ kind, text }: ScanResultProps) => {
+export const ScanResultLine = ({ result: { kind }, text }: ScanResultProps) => {
   const { fill, scheme, icon } = resultAppearances[kind];
 
   return (
-    <ThemeScope scheme={scheme}>
-      <View style={[styles.line, { backgroundColor: fill }]}>
-        <Icon name={icon} color="text" />
-        <AppText variant="footnoteStrong" numberOfLines={1} style={styles.shrink}>
-          {joinDetails(text.title, text.subject, kind === 'checkedIn' && text.detail)}
-        </AppText>
+    <View style={styles.line}>
+      <View style={[styles.badge, { backgroundColor: fill }]}>
+        <ThemeScope scheme={scheme}>
+          <Icon name={icon} size={sizes.iconSmall} color="text" />
+        </ThemeScope>
       </View>
-    </ThemeScope>
+      <AppText variant="footnoteStrong" numberOfLines={1} style={styles.shrink}>
+        {joinDetails(text.title, text.subject, kind === 'checkedIn' && text.detail)}
+      </AppText>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   card: {
     minHeight: MIN_CARD_HEIGHT,
+    justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.sheet,
@@ -94,14 +108,18 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   lines: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs / 2 },
+  detailText: { flexShrink: 1, marginEnd: spacing.sm },
+  badge: { padding: spacing.xs, borderRadius: radii.round },
   line: {
-    alignSelf: 'center',
+    alignSelf: 'flex-start',
     maxWidth: '100%',
+    backgroundColor: palettes.dark.surface,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
-    paddingStart: spacing.sm,
+    paddingStart: spacing.xs,
     paddingEnd: spacing.md,
     borderRadius: radii.round,
   },

@@ -13,13 +13,15 @@ const SUCCESS_CARD_DURATION_MS = 8 * SECOND_MS;
 interface ScanResultsProps {
   /** Newest first. */
   scans: Scan[];
+  /** Shows the latest scan as a line too. */
+  isCollapsed: boolean;
   getResultText: (scan: Scan) => ScanResultText;
   onRetry: (text: string) => void;
 }
 
-export const ScanResults = ({ scans, getResultText, onRetry }: ScanResultsProps) => {
+export const ScanResults = ({ scans, isCollapsed, getResultText, onRetry }: ScanResultsProps) => {
   const [collapsedScan, setCollapsedScan] = useState<Scan | null>(null);
-  const cardScan = scans[0] === collapsedScan ? undefined : scans[0];
+  const cardScan = isCollapsed || scans[0] === collapsedScan ? undefined : scans[0];
   const kind = cardScan?.result.kind;
 
   useEffect(() => {
@@ -35,12 +37,12 @@ export const ScanResults = ({ scans, getResultText, onRetry }: ScanResultsProps)
         .filter((scan) => scan !== cardScan)
         .reverse()
         .map((scan) => (
-          <ScanResultLine key={scan.id} kind={scan.result.kind} text={getResultText(scan)} />
+          <ScanResultLine key={scan.id} result={scan.result} text={getResultText(scan)} />
         ))}
       {cardScan && (
         <ScanResultCard
           key={cardScan.id}
-          kind={cardScan.result.kind}
+          result={cardScan.result}
           text={getResultText(cardScan)}
           onRetry={
             kind === 'unanswered' || kind === 'failed' ? () => onRetry(cardScan.text) : undefined

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -11,9 +10,9 @@ import { Viewfinder } from '@/components/admin/scanner/Viewfinder';
 import { Screen, useBottomPadding } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { WriteButton } from '@/components/network/WriteButton';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { palettes } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -29,13 +28,6 @@ import { getMosqueToday } from '@/lib/localDate';
 import type { Scan } from '@/lib/scanning';
 
 const HAPTIC_INTERVAL_MS = 450;
-const SCRIM_HEIGHT = 200;
-/** Keeps the header legible over a bright camera image. */
-const SCRIM_COLORS = [
-  `${palettes.dark.background}F2`,
-  `${palettes.dark.background}CC`,
-  `${palettes.dark.background}00`,
-] as const;
 
 interface ScannerProps {
   mosque: Mosque;
@@ -51,7 +43,7 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
   const paddingBottom = useBottomPadding(false);
   const today = useClockSelector((now) => getMosqueToday(mosque, now));
   const doorState = useClockSelector((now) => getDoorState(session, now));
-  const { formatDoorState, formatSessionTitle } = useDoorText();
+  const { formatDoorState, formatSessionName, formatSessionTitle } = useDoorText();
   const getResultText = useScanResultText(session, today);
   const [isTyping, setIsTyping] = useState(false);
   const [typedText, setTypedText] = useState('');
@@ -77,27 +69,36 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
         onScan={(text) => !isOffline && !isTyping && submitFrame(text)}
         onError={camera.reportFailure}
       />
-      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+      <Viewfinder />
     </View>
   );
 
   return (
     <Screen backdrop={cameraView}>
       <ScreenHeader
-        title={formatSessionTitle(session, today)}
-        subtitle={t('door.totals.summary', {
+        title={
+          session.date === today ? formatSessionName(session) : formatSessionTitle(session, today)
+        }
+        subtitle={t('door.scanner.progress', {
           checkedIn: totals.checkedInSpots,
-          count: totals.bookedSpots,
+          reserved: totals.bookedSpots,
         })}
         subtitleColor="text"
       />
       <View style={[styles.body, { paddingBottom }]}>
-        <View style={styles.stage}>
-          {camera.isUsable && <Viewfinder hint={latestScan || isOffline ? undefined : hint} />}
-          {!camera.isUsable && camera.permissionState && (
-            <CameraPrompt permissionState={camera.permissionState} onResolve={camera.startCamera} />
-          )}
-        </View>
+        {!camera.isUsable && camera.permissionState && (
+          <CameraPrompt
+            permissionState={camera.permissionState}
+            isCompact={Boolean(latestScan)}
+            onResolve={camera.startCamera}
+          />
+        )}
+        <ScanResults
+          scans={scans}
+          isCollapsed={isOffline}
+          getResultText={getResultText}
+          onRetry={submitText}
+        />
         {isOffline && (
           <Notice
             isAlert
@@ -107,7 +108,11 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
             message={t('door.scanner.offlineMessage')}
           />
         )}
-        <ScanResults scans={scans} getResultText={getResultText} onRetry={submitText} />
+        {camera.isUsable && !latestScan && !isOffline && (
+          <AppText isCentered style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
         <View style={styles.controls}>
           <WriteButton
             variant="tonal"
@@ -143,9 +148,14 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
 };
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', start: 0, end: 0, height: SCRIM_HEIGHT, pointerEvents: 'none' },
-  body: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  body: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  hint: { paddingBottom: spacing.xl },
   fill: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

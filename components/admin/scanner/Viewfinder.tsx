@@ -1,52 +1,49 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/AppText';
+import { ARCH_HEIGHT, ARCH_PATH, ARCH_WIDTH } from '@/constants/brand';
 import { palettes } from '@/constants/colors';
-import { radii, spacing } from '@/constants/theme';
 
-const MAX_FRAME_SIZE = 250;
-const FRAME_STROKE_WIDTH = 1.6;
-const CORNERS_PATH =
-  'M2 24V12A10 10 0 0 1 12 2H24M76 2H88A10 10 0 0 1 98 12V24' +
-  'M98 76V88A10 10 0 0 1 88 98H76M24 98H12A10 10 0 0 1 2 88V76';
+/** Room for the screen's header. */
+const ARCH_TOP = 84;
+const ARCH_HEIGHT_SHARE = 0.38;
+/** Wider than the mark's own arch, so that a phone's screen fits inside. */
+const ARCH_ASPECT_RATIO = 0.8;
+const STROKE_WIDTH = 3;
+/** Keeps the header legible over a bright camera image. */
+const MASK_OPACITY = 0.72;
+/** A square far larger than any screen, in the arch's own units. */
+const MASK_PATH = `M-500 -500H500V500H-500Z${ARCH_PATH}`;
 
-interface ViewfinderProps {
-  hint?: string;
-}
+/** Dims the camera image around an arch, in which to hold a code. */
+export const Viewfinder = () => {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const archHeight = height * ARCH_HEIGHT_SHARE;
+  const archWidth = archHeight * ARCH_ASPECT_RATIO;
+  const scaleX = archWidth / ARCH_WIDTH;
+  const translation = `translate(${(width - archWidth) / 2} ${insets.top + ARCH_TOP})`;
 
-/** Marks where to hold a code. It shrinks to the room that the results leave. */
-export const Viewfinder = ({ hint }: ViewfinderProps) => (
-  <View style={styles.viewfinder}>
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-        <Path
-          d={CORNERS_PATH}
-          fill="none"
-          stroke={palettes.dark.accent}
-          strokeWidth={FRAME_STROKE_WIDTH}
-          strokeLinecap="round"
-        />
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Svg width="100%" height="100%">
+        <G transform={`${translation} scale(${scaleX} ${archHeight / ARCH_HEIGHT})`}>
+          <Path
+            d={MASK_PATH}
+            fillRule="evenodd"
+            fill={palettes.dark.background}
+            fillOpacity={MASK_OPACITY}
+            stroke={palettes.dark.accent}
+            strokeWidth={STROKE_WIDTH / scaleX}
+            strokeLinejoin="round"
+          />
+        </G>
       </Svg>
     </View>
-    {hint && (
-      <View style={styles.hint}>
-        <AppText variant="subhead" isCentered>
-          {hint}
-        </AppText>
-      </View>
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1, justifyContent: 'center', gap: spacing.xxl, pointerEvents: 'none' },
-  frame: { flex: 1, maxHeight: MAX_FRAME_SIZE },
-  hint: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: palettes.dark.surface,
-  },
+  overlay: { pointerEvents: 'none' },
 });
