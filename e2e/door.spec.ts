@@ -149,3 +149,31 @@ test('a check-in at one door appears at the other', async ({ app, data, createAp
   await expect(otherApp.getText('2 inside')).toBeVisible();
   await expect(otherApp.getText('Checked in')).toBeVisible();
 });
+
+test('a change refetches only the page in view of a long roster', async ({ app, data, page }) => {
+  const session = await data.createSession({ capacity: 300 });
+  const reservation = await reserveAs(data, session, 'Zaynab');
+  const { admin } = session.mosque;
+  await app.setTime(CHECK_IN_TIME);
+  for (let index = 0; index < 250; index += 1) {
+    await admin.request('POST /sessions/{sessionId}/walk-ins', {
+      path: { sessionId: session.id },
+      body: { spots: 1, guestName: `Guest ${index}` },
+    });
+  }
+  await app.open(getRosterPath(session), admin);
+  await app.getText('Guest 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(app.getText('Zaynab')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  const rosterRequests: string[] = [];
+  page.on('request', (request) => {
+    if (new URL(request.url()).pathname.endsWith('/roster')) rosterRequests.push(request.url());
+  });
+
+  await data.checkInAtDoor(session, reservation);
+
+  await expect(app.getText('Checked in')).toBeInViewport();
+  expect(rosterRequests).toHaveLength(1);
+});
