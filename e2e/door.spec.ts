@@ -53,7 +53,7 @@ test('a volunteer goes from the Admin tab to a check-in', async ({ app, data }) 
   await app.open('/', await createVolunteer(data, session));
 
   await app.getTab(/Admin/).click();
-  await app.getButton(/Jumu’ah/).click();
+  await app.getButton('Roster').click();
   await app.getButton('Check in Aisha Khan').click();
 
   await expect(app.getText('2 inside')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/AuthContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -9,14 +9,21 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { PrayerSession, RosterEntry, WalkInCreate } from '@/lib/api/schema';
 import { replaceEntry, type RosterPages } from '@/lib/rosterPages';
 
-/** Refetches the totals, whose new revision then brings the rows up to date. */
+/**
+ * Refetches the totals, whose new revision then brings the rows up to date. Other screens that show
+ * a count refetch when they are next opened.
+ */
 const useInvalidateTotals = (sessionId: string) => {
   const queryClient = useQueryClient();
 
   return (): void => {
     void queryClient.invalidateQueries({ queryKey: doorKeys.totals(sessionId) });
-    for (const queryKey of [queryKeys.timetables, queryKeys.reservations]) {
-      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    for (const queryKey of [queryKeys.admin, queryKeys.timetables, queryKeys.reservations]) {
+      void queryClient.invalidateQueries({
+        queryKey,
+        predicate: (query) => !matchQuery({ queryKey: doorKeys.all }, query),
+        refetchType: 'none',
+      });
     }
   };
 };

@@ -7,10 +7,13 @@ import { getSession } from '@/lib/api/door';
 import { doorKeys } from '@/lib/api/doorKeys';
 import type { Mosque, PrayerSession, Role } from '@/lib/api/schema';
 import { getTimetable } from '@/lib/api/timetable';
+import { SECOND_MS } from '@/lib/clock';
 import { findCurrentSession, selectTodaySessions } from '@/lib/doorSessions';
 import { addDays, getMosqueToday } from '@/lib/localDate';
+import { WEEK_DAY_COUNT } from '@/lib/schedule';
 
-export const WEEK_DAY_COUNT = 7;
+/** Another administrator can move or cancel the session while the door is open. */
+const SESSION_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 /** The week from `firstDate`, and the day before it, whose check-in can run past midnight. */
 export const useDoorWeek = (mosqueId: string, firstDate: string) => {
@@ -31,6 +34,7 @@ export const useDoorSession = (sessionId: string, listedSession?: PrayerSession)
     queryFn: () => getSession(client, sessionId),
     initialData: listedSession,
     staleTime: 0,
+    refetchInterval: ({ state }) => (state.data ? SESSION_POLL_INTERVAL_MS : false),
   });
 };
 

@@ -191,6 +191,17 @@ describe('polling', () => {
     expect(await screen.findByText('Checked in')).toBeOnTheScreen();
   });
 
+  test('shows that another administrator has cancelled the session', async () => {
+    const { session } = await createDoor();
+    await openRoster(session);
+    await findButton('Scan codes');
+
+    await data.cancelSession(session);
+    await advanceTime(30_000);
+
+    expect(await screen.findByText('This prayer time has been cancelled.')).toBeOnTheScreen();
+  });
+
   test('requests no rows while the revision is unchanged', async () => {
     const { session } = await createDoor();
     await openRoster(session);

@@ -98,6 +98,17 @@ test('a retry after a timeout repeats the idempotency key', async () => {
   expect(getKeyCount()).toBe(1);
 });
 
+test('the same party keeps its idempotency key after a retry fails', async () => {
+  await addWithoutAnswer();
+  server.fail(ADD_ROUTE, 'SERVICE_UNAVAILABLE');
+  await pressButton('Try again');
+
+  await pressButton('Add 3 people');
+
+  expect(server.getRequests(ADD_ROUTE)).toHaveLength(3);
+  expect(getKeyCount()).toBe(1);
+});
+
 test('the retry is still offered after the sheet is closed', async () => {
   await addWithoutAnswer();
   await pressButton('Close');

@@ -13,12 +13,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useClock } from '@/contexts/ClockContext';
-import { useDoorWeek, WEEK_DAY_COUNT } from '@/hooks/useDoorSessions';
+import { useDoorWeek } from '@/hooks/useDoorSessions';
 import { useDoorText } from '@/hooks/useDoorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
 import { selectTodaySessions } from '@/lib/doorSessions';
 import { addDays, listDates } from '@/lib/localDate';
+import { WEEK_DAY_COUNT } from '@/lib/schedule';
 
 /** Six rows, so that the days stay under the finger when a day has fewer sessions. */
 const MIN_LIST_HEIGHT = 336;

@@ -35,6 +35,10 @@ export const WalkInSheet = ({ addWalkIn, spotsLeft, onClose }: WalkInSheetProps)
       onError: () => playHaptic('error'),
     });
 
+  // A failed retry leaves the outcome unknown, so the same party keeps its key after any error.
+  const getIdempotencyKey = (spots: number) =>
+    error && lastRequest?.body.spots === spots ? lastRequest.idempotencyKey : createUuid();
+
   return (
     <FormSheet
       title={t('door.walkIn.title')}
@@ -78,7 +82,7 @@ export const WalkInSheet = ({ addWalkIn, spotsLeft, onClose }: WalkInSheetProps)
             onSelect={(spots) =>
               submitRequest({
                 body: { spots, guestName: guestName.trim() },
-                idempotencyKey: createUuid(),
+                idempotencyKey: getIdempotencyKey(spots),
               })
             }
           />

@@ -50,7 +50,7 @@ export const ScanResultCard = ({ result, text, onRetry }: ScanResultCardProps) =
         </View>
         <View style={styles.lines}>
           {text.subject && (
-            <AppText variant="title" numberOfLines={2}>
+            <AppText variant="title" numberOfLines={3}>
               {text.subject}
             </AppText>
           )}

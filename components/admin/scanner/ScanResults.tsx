@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScanResultCard, ScanResultLine } from '@/components/admin/scanner/ScanResultCard';
 import { spacing } from '@/constants/theme';
@@ -9,6 +9,9 @@ import type { Scan } from '@/lib/scanning';
 
 /** A green card that stayed would seem to admit a later person whose code was never read. */
 const SUCCESS_CARD_DURATION_MS = 8 * SECOND_MS;
+
+/** In a shorter window, in units of the text size, a third result would cover the viewfinder. */
+const MIN_HEIGHT_FOR_THIRD_RESULT = 740;
 
 interface ScanResultsProps {
   /** Newest first. */
@@ -20,6 +23,8 @@ interface ScanResultsProps {
 }
 
 export const ScanResults = ({ scans, isCollapsed, getResultText, onRetry }: ScanResultsProps) => {
+  const { height, fontScale } = useWindowDimensions();
+  const shownScans = height / fontScale < MIN_HEIGHT_FOR_THIRD_RESULT ? scans.slice(0, 2) : scans;
   const [collapsedScan, setCollapsedScan] = useState<Scan | null>(null);
   const cardScan = isCollapsed || scans[0] === collapsedScan ? undefined : scans[0];
   const kind = cardScan?.result.kind;
@@ -33,7 +38,7 @@ export const ScanResults = ({ scans, isCollapsed, getResultText, onRetry }: Scan
 
   return (
     <View style={styles.results}>
-      {scans
+      {shownScans
         .filter((scan) => scan !== cardScan)
         .reverse()
         .map((scan) => (

@@ -7,7 +7,9 @@ import { palettes } from '@/constants/colors';
 
 /** Room for the screen's header. */
 const ARCH_TOP = 84;
-const ARCH_HEIGHT_SHARE = 0.38;
+/** Room for the header, the result card and the controls. The arch takes a share of the rest. */
+const RESERVED_HEIGHT = 300;
+const ARCH_HEIGHT_SHARE = 0.59;
 /** Wider than the mark's own arch, so that a phone's screen fits inside. */
 const ARCH_ASPECT_RATIO = 0.8;
 const STROKE_WIDTH = 3;
@@ -20,7 +22,7 @@ const MASK_PATH = `M-500 -500H500V500H-500Z${ARCH_PATH}`;
 export const Viewfinder = () => {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const archHeight = height * ARCH_HEIGHT_SHARE;
+  const archHeight = (height - RESERVED_HEIGHT) * ARCH_HEIGHT_SHARE;
   const archWidth = archHeight * ARCH_ASPECT_RATIO;
   const scaleX = archWidth / ARCH_WIDTH;
   const translation = `translate(${(width - archWidth) / 2} ${insets.top + ARCH_TOP})`;
