@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
 
 import { useApiClient } from '@/contexts/AuthContext';
 import { useAdminMutation } from '@/hooks/useAdminMutation';
 import { useMeasurePosition } from '@/hooks/useMeasurePosition';
 import { listTimezones, registerMosque, updateMosque } from '@/lib/api/mosqueProfile';
+import { queryKeys } from '@/lib/api/queryKeys';
 import type { MosqueUpdate } from '@/lib/api/schema';
 
 /** A position less accurate than this could put the check-in area on another street. */
@@ -12,8 +13,15 @@ const MAX_POSITION_ERROR_M = 100;
 
 export const useRegisterMosque = () => useAdminMutation(registerMosque);
 
-export const useUpdateMosque = (mosqueId: string) =>
-  useAdminMutation((client, changes: MosqueUpdate) => updateMosque(client, mosqueId, changes));
+export const useUpdateMosque = (mosqueId: string) => {
+  const queryClient = useQueryClient();
+
+  return useAdminMutation(async (client, changes: MosqueUpdate) => {
+    const mosque = await updateMosque(client, mosqueId, changes);
+    queryClient.setQueryData(queryKeys.mosque(mosqueId), mosque);
+    return mosque;
+  });
+};
 
 export const useTimezones = () => {
   const client = useApiClient();

@@ -6,7 +6,7 @@ import { useShowToast } from '@/contexts/ToastContext';
 import { useFormRules } from '@/hooks/useFormRules';
 import { useUpdateMosque } from '@/hooks/useMosqueProfile';
 import type { Mosque } from '@/lib/api/schema';
-import { parseProfile, toProfileValues } from '@/lib/mosqueForm';
+import { parseProfile, toProfileValues, type ProfileValues } from '@/lib/mosqueForm';
 import { pickChanges } from '@/lib/pickChanges';
 
 /** The state of the profile editor. Fields that the user has not edited follow `mosque`. */
@@ -32,7 +32,11 @@ export const useProfileEditor = (mosque: Mosque) => {
     saveChanges: form.handleSubmit((values) =>
       update.mutate(pickChanges(parseProfile(values), mosque), {
         onSuccess: (savedMosque) => {
+          const editsSinceSubmit = pickChanges(form.getValues(), values);
           resetForm(savedMosque);
+          for (const [name, text] of Object.entries(editsSinceSubmit)) {
+            form.setValue(name as keyof ProfileValues, text, { shouldDirty: true });
+          }
           showToast({ title: t('profile.saved') });
         },
         onError: (error) => showFieldErrors(form, error),

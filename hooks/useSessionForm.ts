@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormRules } from '@/hooks/useFormRules';
@@ -41,6 +42,8 @@ export const useSessionForm = (defaultValues: SessionValues) => {
 
     /** Shows a failed write under the field that it concerns, if there is one. */
     showError: (error: Error) => {
+      // With the keyboard open, the date and the time are scrolled out of view.
+      Keyboard.dismiss();
       const fieldName = getErrorField(error);
       if (fieldName) {
         form.setError(fieldName, { message: getErrorMessage(error) });

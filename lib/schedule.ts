@@ -84,11 +84,10 @@ export const listRepeatDates = (date: string, weekdayIndexes: number[], today: s
   );
 
 export type ScheduleItem =
-  | { type: 'day'; key: string; date: string }
-  | { type: 'emptyDay'; key: string; date: string }
+  | { type: 'day'; key: string; date: string; isEmpty: boolean }
   | { type: 'session'; key: string; session: PrayerSession; isFirst: boolean; isLast: boolean };
 
-/** Flattens days into list items: a heading for each, then its sessions or a placeholder. */
+/** Flattens days into list items: a heading for each, then its sessions. */
 export const buildScheduleItems = (dates: string[], sessions: PrayerSession[]): ScheduleItem[] =>
   dates.flatMap((date): ScheduleItem[] => {
     const rows = sessions
@@ -100,6 +99,5 @@ export const buildScheduleItems = (dates: string[], sessions: PrayerSession[]): 
         isFirst: index === 0,
         isLast: index === daySessions.length - 1,
       }));
-    const placeholder: ScheduleItem = { type: 'emptyDay', key: `empty-${date}`, date };
-    return [{ type: 'day', key: date, date }, ...(rows.length > 0 ? rows : [placeholder])];
+    return [{ type: 'day', key: date, date, isEmpty: rows.length === 0 }, ...rows];
   });

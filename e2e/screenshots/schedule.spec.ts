@@ -14,10 +14,13 @@ const DAILY_TIMES: [Schemas['Prayer'], string][] = [
   ['isha', '19:30'],
 ];
 
+test.use({ database: 'empty' });
+
 /** Fills Thursday to Saturday of the current week, and opens Mosque Admin on Friday at noon. */
 const openBusyMosque = async (app: AppDriver, data: TestData, tab: string) => {
   await app.setTime('2027-01-14T05:00:00Z');
-  const mosque = await data.createMosque({ name: 'Masjid an-Noor' });
+  const admin = await data.createUser({ displayName: 'Imran Qureshi', email: 'imran@example.com' });
+  const mosque = await data.createMosque({ name: 'Masjid an-Noor' }, admin);
   const path = { mosqueId: mosque.id };
   for (const [prayer, localTime] of DAILY_TIMES) {
     await mosque.admin.request('POST /mosques/{mosqueId}/sessions/repeat', {
@@ -28,7 +31,10 @@ const openBusyMosque = async (app: AppDriver, data: TestData, tab: string) => {
   await data.bookSpots(await data.createSession({ mosque, note: 'English khutbah' }), 44);
   await data.bookSpots(await data.createSession({ mosque, localTime: '14:15' }), 15);
   await data.cancelSession(await data.createSession({ mosque, localTime: '14:45' }));
-  const volunteer = await data.createUser({ displayName: 'Bilal Osman' });
+  const volunteer = await data.createUser({
+    displayName: 'Bilal Osman',
+    email: 'bilal@example.com',
+  });
   for (const email of [volunteer.email, 'hamza.ali@example.com']) {
     await mosque.admin.request('POST /mosques/{mosqueId}/admins', {
       path,
@@ -83,6 +89,13 @@ test('new session', async ({ app, data, page }) => {
   await page.getByRole('checkbox', { name: 'Saturday 16 January' }).click();
   await expect(app.getButton('Add 2 sessions')).toBeVisible();
   await captureState(app, 'schedule-add', { withNarrow: true });
+
+  await app.getField('Iqamah time').fill('11:00');
+  await page.getByRole('checkbox', { name: 'Saturday 16 January' }).click();
+  await app.getButton('Add 1 session').click();
+  await expect(app.getText('This time has already passed.')).toBeVisible();
+  await app.getField('Note (optional)').focus();
+  await captureState(app, 'schedule-add-invalid', { withNarrow: true });
 });
 
 test('existing session', async ({ app, data }) => {
@@ -113,7 +126,6 @@ test('profile', async ({ app, data, page }) => {
   await page.getByRole('radio', { name: /London/ }).click();
   await app.getField('Spots per reservation').fill('40');
   await app.getButton('Save changes').click();
-  await app.getText('Team').scrollIntoViewIfNeeded();
   await captureState(app, 'profile-invalid', { withNarrow: true });
 });
 

@@ -79,7 +79,7 @@ describe('profile editor', () => {
     ['Mosque name', 'A', 'This is too short.'],
     ['Address', ' ', 'Fill this in.'],
     ['Latitude', '91', 'Enter a number from -90 to 90.'],
-    ['Longitude', '', 'Enter a number from -180 to 180.'],
+    ['Longitude', '', 'Fill this in.'],
     ['Spots per reservation', '21', 'Enter a whole number from 1 to 20.'],
     ['Check-in distance (metres)', '5', 'Enter a whole number from 10 to 5000.'],
   ])('refuses %s "%s"', async (label, text, message) => {
@@ -128,6 +128,21 @@ describe('profile editor', () => {
 
     expect(await screen.findByDisplayValue('Aston')).toBeVisible();
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('3 Mill Lane');
+  });
+
+  it('keeps text that is typed while a save is in flight', async () => {
+    const { admin, ...mosque } = await data.createMosque();
+    await openProfile({ ...mosque, admin });
+    await fillField('Address', '3 Mill Lane');
+    server.override(UPDATE_ROUTE, ({ body }) => {
+      fireEvent.changeText(screen.getByLabelText('Area (optional)'), 'Aston');
+      return { ...mosque, ...body };
+    });
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Profile saved')).toBeVisible();
+    expect(screen.getByLabelText('Area (optional)')).toHaveDisplayValue('Aston');
   });
 
   it('asks before going back with unsaved text, also from another tab', async () => {

@@ -39,10 +39,10 @@ describe('week', () => {
     const { mosque } = await data.createSession();
     setTime(toInstant('09:00', TOMORROW));
     await openSchedule(mosque);
-    await findButton('Show earlier days');
+    await findButton('Earlier days');
     expect(screen.queryByText('Jumu’ah')).toBeNull();
 
-    await pressButton('Show earlier days');
+    await pressButton('Earlier days');
 
     expect(await screen.findByText('Jumu’ah')).toBeVisible();
   });
@@ -235,6 +235,7 @@ describe('copy week', () => {
 
   it('reports the created and skipped counts', async () => {
     await openSchedule((await data.createSession()).mosque);
+    await findButton(/^Jumu’ah/);
     await pressButton('Copy week');
 
     await pressButton('Copy sessions');

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { toInstant, type TestSession } from '../api/testData';
-import { data, fillField, findButton, openApp, pressButton, server, setTime } from '../testApp';
+import { TOMORROW, toInstant, type TestSession } from '../api/testData';
+import {
+  advanceTime,
+  data,
+  fillField,
+  findButton,
+  openApp,
+  pressButton,
+  server,
+  setTime,
+} from '../testApp';
 
 const UPDATE_ROUTE = 'PATCH /sessions/{sessionId}';
 
@@ -66,6 +75,20 @@ describe('editing', () => {
     expect(screen.getByLabelText('Iqamah time')).toBeVisible();
     expect(screen.queryByLabelText('Date')).toBeNull();
     expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('drops a changed date when a reservation arrives during the edit', async () => {
+    const session = await data.createSession();
+    await openSession(session);
+    await pressButton('Edit session');
+    await fillField('Date', TOMORROW);
+    await fillField('Capacity', '75');
+    await data.bookSpots(session, 1);
+    await advanceTime(10_000);
+
+    await pressButton('Save changes');
+
+    expect(server.getRequests(UPDATE_ROUTE).map(({ body }) => body)).toEqual([{ capacity: 75 }]);
   });
 
   it('offers no time once the prayer has started', async () => {

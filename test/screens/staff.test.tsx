@@ -36,7 +36,7 @@ describe('an administrator', () => {
 
     await pressButton('Add volunteer');
 
-    expect(await screen.findByText('Has not signed in yet')).toBeVisible();
+    expect(await screen.findByText('Not signed in yet')).toBeVisible();
     expect(members.at(-1)).toMatchObject({ email: 'hamza@example.com', role: 'volunteer' });
   });
 

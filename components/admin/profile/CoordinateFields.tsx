@@ -34,7 +34,10 @@ const CoordinateField = ({ name, onPastePair }: CoordinateFieldProps) => {
     fieldState,
   } = useController<MosqueDetailValues>({
     name,
-    rules: createDecimalRules(LIMITS.MosqueCreate[name]),
+    rules: {
+      required: t('errors.field.required'),
+      ...createDecimalRules(LIMITS.MosqueCreate[name]),
+    },
   });
 
   const changeText = (text: string) => {
@@ -79,33 +82,35 @@ export const CoordinateFields = () => {
   };
 
   return (
-    <Section footnote={t('profile.position.hint')}>
+    <>
+      <Section title={t('profile.position.title')} footnote={t('profile.position.hint')}>
+        <Button
+          variant="tonal"
+          icon="locate"
+          label={t('profile.position.measure')}
+          isLoading={measurement.isPending}
+          onPress={() => measurement.mutate(undefined, { onSuccess: setCoordinates })}
+        />
+        {measurement.isError && (
+          <Notice
+            isAlert
+            tone="accent"
+            icon="location-outline"
+            message={t(`profile.position.${failureReason || 'unavailable'}`)}
+            action={
+              needsSettings
+                ? { label: t('common.openSettings'), onPress: permission.requestOrOpenSettings }
+                : undefined
+            }
+          />
+        )}
+      </Section>
       <View style={styles.coordinates}>
         {COORDINATE_NAMES.map((name) => (
           <CoordinateField key={name} name={name} onPastePair={setCoordinates} />
         ))}
       </View>
-      <Button
-        variant="tonal"
-        icon="locate"
-        label={t('profile.position.measure')}
-        isLoading={measurement.isPending}
-        onPress={() => measurement.mutate(undefined, { onSuccess: setCoordinates })}
-      />
-      {measurement.isError && (
-        <Notice
-          isAlert
-          tone="accent"
-          icon="location-outline"
-          message={t(`profile.position.${failureReason || 'unavailable'}`)}
-          action={
-            needsSettings
-              ? { label: t('common.openSettings'), onPress: permission.requestOrOpenSettings }
-              : undefined
-          }
-        />
-      )}
-    </Section>
+    </>
   );
 };
 

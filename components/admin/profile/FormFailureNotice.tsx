@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/network/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
+import { getErrorBody } from '@/lib/api/errors';
 
 interface FormFailureNoticeProps {
   error: Error | null;
@@ -21,6 +22,6 @@ export const FormFailureNotice = ({ error }: FormFailureNoticeProps) => {
       message={t('profile.invalidFields', { count: invalidCount })}
     />
   ) : (
-    <ErrorNotice error={error} />
+    <ErrorNotice error={getErrorBody(error)?.fields ? null : error} />
   );
 };

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,18 @@ export const EditSessionFields = ({ form, session, usage, today }: EditSessionFi
   const { formatDate } = useFormatter();
   const prayer = useWatch({ control: form.control, name: 'prayer' });
   const hasStarted = useClockSelector((now) => hasPassed(session.startsAt, now));
+
+  // A reservation or the start can arrive during an edit. A field that it hides must not be sent.
+  useEffect(() => {
+    const options = { shouldDirty: true };
+    if (hasStarted || usage.hasReservations) {
+      form.setValue('prayer', session.prayer, options);
+      form.setValue('date', session.date, options);
+    }
+    if (hasStarted) {
+      form.setValue('localTime', session.localTime, options);
+    }
+  }, [form, session, hasStarted, usage.hasReservations]);
 
   const renderStartFields = () => {
     if (hasStarted) {

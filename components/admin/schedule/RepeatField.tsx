@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ToggleButton } from '@/components/admin/schedule/ToggleButton';
 import { Field } from '@/components/ui/Field';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { listRepeatDates, listWeekDates } from '@/lib/schedule';
+import { listRepeatDates, listWeekDates, WEEK_DAY_COUNT } from '@/lib/schedule';
 
 interface RepeatFieldProps {
   /** The session's own date, which is always checked. */
@@ -18,6 +18,9 @@ interface RepeatFieldProps {
 export const RepeatField = ({ date, today, weekdayIndexes, onChange }: RepeatFieldProps) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const oneLineWidth =
+    WEEK_DAY_COUNT * (sizes.touchTarget * fontScale + spacing.xs) + 2 * spacing.lg;
   const checkedDates = listRepeatDates(date, weekdayIndexes, today);
 
   const toggleWeekday = (weekdayIndex: number) =>
@@ -39,7 +42,7 @@ export const RepeatField = ({ date, today, weekdayIndexes, onChange }: RepeatFie
             isChecked={checkedDates.includes(weekDate)}
             isDisabled={weekDate < today || weekDate === date}
             onPress={() => toggleWeekday(index)}
-            style={styles.day}
+            style={width < oneLineWidth ? styles.wrappedDay : styles.day}
           />
         ))}
       </View>
@@ -49,6 +52,6 @@ export const RepeatField = ({ date, today, weekdayIndexes, onChange }: RepeatFie
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  // Seven touch targets do not fit a narrow screen, where the row wraps after the fourth or fifth.
-  day: { flexGrow: 1, flexBasis: 0, maxWidth: '25%' },
+  day: { flex: 1 },
+  wrappedDay: { flexBasis: '23.5%' },
 });

@@ -79,17 +79,17 @@ export const SchedulePanel = ({
       />
       <ScreenFooter>
         <View style={styles.actions}>
-          {canCopy && (
+          {(canCopy || !query.data) && (
             <WriteButton
               variant="outlined"
               label={t(isEmpty ? 'schedule.copy.previousAction' : 'schedule.copy.action')}
+              isDisabled={!canCopy}
               onPress={() => setSheet({ type: 'copy', sourceWeekStart })}
               style={styles.copy}
             />
           )}
           <WriteButton
             variant={isEmpty ? 'outlined' : 'filled'}
-            icon="add"
             label={t('schedule.add.action')}
             onPress={() => setSheet({ type: 'add', date: weekStart > today ? weekStart : today })}
             style={styles.add}

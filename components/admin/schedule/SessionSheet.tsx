@@ -7,10 +7,12 @@ import { SessionRemovalPanel } from '@/components/admin/schedule/SessionRemovalP
 import { ErrorNotice } from '@/components/network/ErrorNotice';
 import { WriteButton } from '@/components/network/WriteButton';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { Notice } from '@/components/ui/Notice';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useRosterTotals } from '@/hooks/useRoster';
 import { useUpdateSession } from '@/hooks/useSchedule';
 import { parseSessionValues, useSessionForm } from '@/hooks/useSessionForm';
+import { getErrorCode } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
 import { pickChanges } from '@/lib/pickChanges';
 import { getSessionUsage } from '@/lib/schedule';
@@ -64,7 +66,16 @@ export const SessionSheet = ({
       footer={
         action === 'edit' && (
           <>
-            <ErrorNotice error={getFormError(update.error)} />
+            {getErrorCode(update.error) === 'SESSION_HAS_RESERVATIONS' ? (
+              <Notice
+                isAlert
+                tone="danger"
+                icon="alert-circle"
+                message={t('schedule.edit.justReserved')}
+              />
+            ) : (
+              <ErrorNotice error={getFormError(update.error)} />
+            )}
             <WriteButton
               label={t('common.saveChanges')}
               isDisabled={!isDirty}

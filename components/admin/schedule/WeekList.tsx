@@ -9,10 +9,8 @@ import { EmptyWeek } from '@/components/admin/schedule/EmptyWeek';
 import { ScheduleRow } from '@/components/admin/schedule/ScheduleRow';
 import { OfflineBanner, type QueryStatus } from '@/components/network/OfflineBanner';
 import { QueryFallback } from '@/components/network/QueryFallback';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
-import { RowGroup, RowGroupItem } from '@/components/ui/RowGroup';
+import { Button } from '@/components/ui/Button';
+import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -52,30 +50,19 @@ export const WeekList = ({
 
   const openImport = () => router.push(`/admin/${mosqueId}/import`);
 
-  const renderItem = ({ item }: { item: ScheduleItem }) => {
-    switch (item.type) {
-      case 'day':
-        return (
-          <DayHeading
-            date={item.date}
-            isToday={item.date === today}
-            onAdd={item.date < today || isOffline ? undefined : () => onAdd(item.date)}
-          />
-        );
-      case 'emptyDay':
-        return (
-          <RowGroup>
-            <Row title={t('schedule.empty.day')} titleColor="textSecondary" />
-          </RowGroup>
-        );
-      case 'session':
-        return (
-          <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-            <ScheduleRow session={item.session} onPress={() => onSelect(item.session)} />
-          </RowGroupItem>
-        );
-    }
-  };
+  const renderItem = ({ item }: { item: ScheduleItem }) =>
+    item.type === 'day' ? (
+      <DayHeading
+        date={item.date}
+        isToday={item.date === today}
+        isEmpty={item.isEmpty}
+        onAdd={item.date < today || isOffline ? undefined : () => onAdd(item.date)}
+      />
+    ) : (
+      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+        <ScheduleRow session={item.session} onPress={() => onSelect(item.session)} />
+      </RowGroupItem>
+    );
 
   return (
     <FlashList
@@ -87,23 +74,24 @@ export const WeekList = ({
         <View style={styles.header}>
           <OfflineBanner query={query} />
           {sessions.length > 0 && (
-            <RowGroup>
-              <Row
-                leading={<IconTile icon="document-text" color="green" />}
-                title={t('schedule.import')}
-                onPress={openImport}
-              />
+            <View style={styles.tools}>
               {hasEarlierSessions && (
-                <Row
-                  leading={<IconTile icon="time" color="slate" />}
-                  title={t(isExpanded ? 'schedule.week.hideEarlier' : 'schedule.week.showEarlier')}
-                  trailing={
-                    <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
-                  }
+                <Button
+                  variant="tonal"
+                  isCompact
+                  label={t(isExpanded ? 'schedule.week.hideEarlier' : 'schedule.week.showEarlier')}
                   onPress={() => setIsExpanded(!isExpanded)}
+                  style={styles.tool}
                 />
               )}
-            </RowGroup>
+              <Button
+                variant="tonal"
+                isCompact
+                label={t('schedule.import')}
+                onPress={openImport}
+                style={styles.tool}
+              />
+            </View>
           )}
         </View>
       }
@@ -127,5 +115,7 @@ export const WeekList = ({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tool: { flexGrow: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -22,8 +22,9 @@ export const StaffRow = ({ member: { displayName, email, role }, onRemove }: Sta
   return (
     <Row
       leading={<Avatar name={name} />}
-      title={name}
-      subtitle={displayName === null ? t('profile.staff.notSignedIn') : email}
+      title={displayName ?? t('profile.staff.notSignedIn')}
+      titleColor={displayName === null ? 'textSecondary' : 'text'}
+      subtitle={email}
       trailing={
         onRemove && (
           <IconButton
