@@ -56,3 +56,22 @@ test('an unreachable server counts as offline until it answers again', async ({
   await expect(app.getText('Cancelled by mosque')).toBeVisible();
   await expect(app.getText(/last updated/)).toBeHidden();
 });
+
+test('signing out in airplane mode leaves no token or reservation on the phone', async ({
+  app,
+  data,
+  page,
+}) => {
+  const { user, reservation } = await data.createReservation();
+  await app.open('/settings', user);
+  await waitUntilCached(app, reservation.id);
+  await app.device.setConnected(false);
+
+  await app.getButton(/Sign out/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out', exact: true }).click();
+
+  await expect(app.getField('E-mail address')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`${reservation.id}|${user.token}`));
+});
