@@ -1,17 +1,28 @@
 import { formatCheckInCode } from '@/lib/format';
+import { toInstant, type TestData } from '@/test/api/testData';
 
+import type { AppDriver } from './support/app';
 import { expect, test } from './support/fixtures';
 import { waitUntilCached } from './support/offline';
 
-const OFFLINE_BANNER = /^Offline – last updated \d{1,2}:\d\d/;
+const OFFLINE_BANNER = /^Offline – last updated 11:4\d AM$/;
+
+/** Opens `path` for a user with one reservation, and waits until the app has stored it. */
+const openAndCache = async (app: AppDriver, data: TestData, path: string) => {
+  const booking = await data.createReservation();
+  await app.open(path, booking.user);
+  await waitUntilCached(app, booking.reservation.id);
+  return booking;
+};
+
+// The banner's time comes from the browser's clock, which keeps running from this instant.
+test.beforeEach(({ page }) => page.clock.install({ time: toInstant('11:41') }));
 
 test('acceptance 11: offline, the list has the banner and Cancel needs a connection', async ({
   app,
   data,
 }) => {
-  const { user, reservation } = await data.createReservation();
-  await app.open('/', user);
-  await waitUntilCached(app, reservation.id);
+  await openAndCache(app, data, '/');
 
   await app.device.setConnected(false);
   await app.getTab('My Reservations').click();
@@ -25,9 +36,7 @@ test('a cold start in airplane mode shows a QR code that was never opened', asyn
   app,
   data,
 }) => {
-  const { user, reservation } = await data.createReservation();
-  await app.open('/', user);
-  await waitUntilCached(app, reservation.id);
+  const { reservation } = await openAndCache(app, data, '/');
   await app.device.setConnected(false);
 
   await app.open('/');
@@ -43,9 +52,7 @@ test('an unreachable server counts as offline until it answers again', async ({
   page,
   server,
 }) => {
-  const { user, session, reservation } = await data.createReservation();
-  await app.open('/reservations', user);
-  await waitUntilCached(app, reservation.id);
+  const { session } = await openAndCache(app, data, '/reservations');
   await page.route(`${server.api.baseUrl}/**`, (route) => route.abort('connectionrefused'));
   await data.cancelSession(session);
   await app.device.tapNotification();
@@ -62,9 +69,7 @@ test('signing out in airplane mode leaves no token or reservation on the phone',
   data,
   page,
 }) => {
-  const { user, reservation } = await data.createReservation();
-  await app.open('/settings', user);
-  await waitUntilCached(app, reservation.id);
+  const { user, reservation } = await openAndCache(app, data, '/settings');
   await app.device.setConnected(false);
 
   await app.getButton(/Sign out/).click();

@@ -14,7 +14,7 @@ interface NotificationPromptProps {
   reservation: Reservation;
 }
 
-/** Explains the notification permission above a reservation that can still cause a message. */
+/** Explains the notification permission beside a reservation that can still cause a message. */
 export const NotificationPrompt = ({
   reservation: { status, session },
 }: NotificationPromptProps) => {
@@ -23,7 +23,7 @@ export const NotificationPrompt = ({
   const isOffline = useIsOffline();
   const hasStarted = useClockSelector((now) => hasPassed(session.startsAt, now));
 
-  // Offline, the banner occupies this space, and a second notice would push the QR code down.
+  // Offline, the screen already has its notices, and no push token can be registered.
   if (!isVisible || isOffline || hasStarted || (status !== 'reserved' && status !== 'waitlisted')) {
     return null;
   }
