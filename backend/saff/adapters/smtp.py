@@ -1,14 +1,16 @@
 import smtplib
 import ssl
+from concurrent.futures import Future
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
-from threading import BoundedSemaphore
+from threading import BoundedSemaphore, Thread
 
+from saff.adapters.smtp_clients import DeadlineSmtp, DeadlineSmtpSsl
 from saff.config import SmtpSecurity, SmtpSettings
 from saff.core.services import DeliveryError
 
-# Shorter than the app's 10-second request timeout.
-TIMEOUT_SECONDS = 5.0
+# For a whole exchange, and shorter than the app's 10-second request timeout.
+TIMEOUT_SECONDS = 6.0
 # Half of a gunicorn worker's threads, so that a stalled SMTP server cannot stop bookings.
 MAX_CONCURRENT_SENDS = 4
 
@@ -38,8 +40,11 @@ class SmtpEmailSender:
         message = build_message(self._settings.mail_from, to, subject, body)
         if not self._send_slots.acquire(blocking=False):
             raise DeliveryError(f"{MAX_CONCURRENT_SENDS} SMTP sends are already in progress.")
+        acceptance: Future[None] = Future()
         try:
-            self._transmit(message, to)
+            # On its own thread, because no socket timeout bounds name resolution.
+            Thread(target=self._transmit, args=(message, to, acceptance), daemon=True).start()
+            acceptance.result(self._timeout_seconds)
         except OSError as error:
             # The text of an SMTP error can quote the recipient's address.
             raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}.") from error
@@ -49,16 +54,22 @@ class SmtpEmailSender:
     def _connect(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.get_smtp_port()
         if self._settings.smtp_security is SmtpSecurity.TLS:
-            return smtplib.SMTP_SSL(
+            return DeadlineSmtpSsl(
                 host, port, timeout=self._timeout_seconds, context=self._tls_context
             )
-        return smtplib.SMTP(host, port, timeout=self._timeout_seconds)
+        return DeadlineSmtp(host, port, timeout=self._timeout_seconds)
 
-    def _transmit(self, message: EmailMessage, to: str) -> None:
+    def _transmit(self, message: EmailMessage, to: str, acceptance: Future[None]) -> None:
+        """Resolve `acceptance` before QUIT, whose outcome does not affect the delivery."""
         settings = self._settings
-        with self._connect() as client:
-            if settings.smtp_security is SmtpSecurity.STARTTLS:
-                client.starttls(context=self._tls_context)
-            if settings.smtp_username:
-                client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-            client.send_message(message, to_addrs=[to])
+        try:
+            with self._connect() as client:
+                if settings.smtp_security is SmtpSecurity.STARTTLS:
+                    client.starttls(context=self._tls_context)
+                if settings.smtp_username:
+                    client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+                client.send_message(message, to_addrs=[to])
+                acceptance.set_result(None)
+        except Exception as error:
+            if not acceptance.done():
+                acceptance.set_exception(error)

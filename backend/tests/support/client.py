@@ -44,9 +44,12 @@ class Client:
 
     def request(self, method, path, json=None, *, headers=None, **options):
         authorization = {"Authorization": f"Bearer {self.token}"} if self.token else {}
-        return self.app.test_client().open(
-            path, method=method, json=json, headers=authorization | (headers or {}), **options
+        return self.send(
+            method, path, json=json, headers=authorization | (headers or {}), **options
         )
+
+    def send(self, method, path, **options):
+        return self.app.test_client().open(path, method=method, **options)
 
     post = partialmethod(request, "POST")
     patch = partialmethod(request, "PATCH")
