@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from threading import Barrier
 from uuid import UUID
@@ -5,10 +6,12 @@ from uuid import UUID
 import pytest
 from sqlalchemy import text
 
-from saff.core import queries
+from saff.core import accounts, queries, tokens
 from saff.core.errors import DomainError
 from saff.core.models import Reservation
 from tests.support.client import get_error, get_json, get_outcomes, run_concurrently
+from tests.support.waiting import count_lock_waiters, wait_until
+from tests.support.world import SECRET_KEY
 
 # A race has several interleavings, so each is run more than once.
 repeat = pytest.mark.parametrize("attempt", range(5))
@@ -148,6 +151,20 @@ def test_booking_racing_account_deletion_holds_no_spots(world, worshipper, sessi
     run_concurrently(partial(worshipper.try_reserve, session), partial(worshipper.delete, "/me"))
 
     assert world.get_spots_left(session) == 10
+
+
+def test_sign_in_racing_account_deletion_does_not_deadlock(world, worshipper):
+    get_json(world.anonymous.post("/auth/code", {"email": worshipper.email, "language": "ar"}))
+    body = {"email": worshipper.email, "code": world.get_last_sign_in_code()}
+    token_id = tokens.decode_token(worshipper.token, SECRET_KEY)
+
+    with ThreadPoolExecutor(1) as executor, world.engine.begin() as connection:
+        user = tokens.authenticate(connection, token_id, world.clock(), lock_user=True)
+        verification = executor.submit(world.anonymous.post, "/auth/verify", body)
+        wait_until(lambda: count_lock_waiters(world.engine))
+        accounts.delete_account(connection, user, world.clock())
+
+    assert get_error(verification.result()) == (401, "INVALID_SIGN_IN_CODE")
 
 
 def test_lock_timeout_answers_service_unavailable(world, worshipper, session):

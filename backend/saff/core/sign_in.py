@@ -1,6 +1,7 @@
 """Sign-in by e-mailed code, with rate limits and lock-out."""
 
 import hmac
+import ipaddress
 import math
 from datetime import datetime, timedelta
 
@@ -23,10 +24,22 @@ MAX_FAILURE_COUNT = 5
 LOCK_OUT_DURATION = timedelta(minutes=15)
 # How long failure counts and requests are kept: at least the longest rate limit window.
 RETENTION = timedelta(days=1)
+# One subscriber can choose any address of an IPv6 network of this size.
+IPV6_PREFIX_LENGTH = 64
 
 
 def compute_hash(secret_key: str, value: str) -> str:
     return hmac.new(secret_key.encode(), value.encode(), "sha256").hexdigest()
+
+
+def get_client_network(ip_address: str) -> str:
+    """Return the IPv4 address or the IPv6 network that a rate limit applies to."""
+    try:
+        address = ipaddress.IPv6Address(ip_address)
+    except ValueError:
+        return ip_address
+    network = ipaddress.IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
 
 
 def build_retry_error(code: ErrorCode, message: str, delay: timedelta) -> DomainError:
@@ -49,7 +62,7 @@ def record_request(
 ) -> int:
     """Count a code request against the rate limits, and return its row id."""
     email_hash = compute_hash(services.secret_key, email)
-    ip_address_hash = compute_hash(services.secret_key, ip_address)
+    ip_address_hash = compute_hash(services.secret_key, get_client_network(ip_address))
     limits = services.code_request_limits
     delays = []
     for condition, rate_limits in (
@@ -130,6 +143,10 @@ def verify_code(services: Services, email: str, code: str) -> tuple[str, UserRec
     code_hash = compute_hash(services.secret_key, f"{email}:{codes.normalize_code(code)}")
     with services.engine.begin() as connection:
         lock_address(connection, email, now)
+        # The user is locked before the code, in the order that account deletion uses.
+        connection.execute(
+            select(User.id).where(User.email == email).with_for_update(key_share=True)
+        )
         consumed = connection.execute(
             delete(SignInCode)
             .where(
