@@ -11,6 +11,8 @@ from saff.core.services import Services
 
 def create_app(services: Services, trusted_proxy_count: int = 0) -> Flask:
     app = Flask(__name__, static_folder=None)
+    # Merging would answer with an HTML redirect.
+    app.url_map.merge_slashes = False
     app.extensions[SERVICES_EXTENSION] = services
     register_blueprints(app)
     register_error_handlers(app)

@@ -1,7 +1,9 @@
 import json
+import select
 from base64 import urlsafe_b64encode
 
 import pytest
+from sqlalchemy import text
 from structlog.testing import capture_logs
 
 from saff.api.openapi import DOCUMENT_PATH, build_document
@@ -30,7 +32,9 @@ def test_every_response_has_the_server_time_and_a_request_id(world, path):
     assert len(headers["X-Request-Id"]) == 16
 
 
-@pytest.mark.parametrize("path", ["/unknown", "/mosques/not-a-uuid", "/dev/outbox"])
+@pytest.mark.parametrize(
+    "path", ["/unknown", "/mosques/not-a-uuid", "/admin//mosques", "/dev/outbox"]
+)
 def test_unknown_path_is_a_json_error(worshipper, path):
     assert get_error(worshipper.get(path)) == (404, "NOT_FOUND")
 
@@ -104,6 +108,17 @@ def test_unexpected_error_discloses_its_message_nowhere(worshipper, monkeypatch)
     assert get_error(response) == (500, "INTERNAL_ERROR")
     assert entries[0]["error_type"] == "RuntimeError"
     assert worshipper.email not in response.text + str(entries)
+
+
+def test_transaction_that_postgresql_ends_is_service_unavailable(worshipper, monkeypatch):
+    def idle_until_disconnected(connection, *_):
+        connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 1"))
+        select.select([connection.connection.driver_connection], [], [], 60)
+        connection.execute(text("SELECT 1"))
+
+    monkeypatch.setattr(accounts, "update_profile", idle_until_disconnected)
+
+    assert get_error(worshipper.patch("/me", {})) == (503, "SERVICE_UNAVAILABLE")
 
 
 def test_openapi_file_is_current():

@@ -96,9 +96,16 @@ def handle_unexpected_error(error: Exception) -> Response:
     return handle_domain_error(DomainError(ErrorCode.INTERNAL_ERROR, "Unexpected server error."))
 
 
+def handle_driver_error(error: exc.DBAPIError) -> Response:
+    # psycopg reports some disconnections, such as an idle timeout, as other error classes.
+    if isinstance(error, exc.OperationalError) or error.connection_invalidated:
+        return handle_database_outage(error)
+    return handle_unexpected_error(error)
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
     app.register_error_handler(HTTPException, handle_http_error)
-    app.register_error_handler(exc.OperationalError, handle_database_outage)
+    app.register_error_handler(exc.DBAPIError, handle_driver_error)
     app.register_error_handler(exc.TimeoutError, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)

@@ -1,10 +1,12 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from select import POLLIN, poll
 from typing import Any
 
 import psycopg
 from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make_url, select
 from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import DisconnectionError
 
 from saff.core.errors import DomainError, ErrorCode
 from saff.core.models.prayer_session import SCHEDULED_TIME_INDEX
@@ -15,6 +17,11 @@ POOL_SIZE = 8
 POOL_TIMEOUT_SECONDS = 5
 CONNECT_ARGUMENTS = {
     "connect_timeout": 3,
+    # A database host that vanishes is detected in about 10 seconds, instead of minutes or hours.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 10_000,
     # The idle timeout releases the locks of a host that vanished during a transaction.
     "options": "-c timezone=UTC -c lock_timeout=3s -c idle_in_transaction_session_timeout=30s",
 }
@@ -43,6 +50,17 @@ def translate_unique_violation(context: ExceptionContext) -> DomainError | None:
     return None
 
 
+def require_open_connection(driver_connection: psycopg.Connection[Any], *_: object) -> None:
+    """Have the pool replace a closed connection, without the round trip of a pre-ping.
+
+    An idle connection has nothing to read, unless PostgreSQL or the network has ended it.
+    """
+    poller = poll()
+    poller.register(driver_connection, POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The connection was closed while it was idle.")
+
+
 def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
         parse_database_url(database_url),
@@ -53,6 +71,7 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
     )
     event.listen(engine, "handle_error", translate_unique_violation, retval=True)
+    event.listen(engine, "checkout", require_open_connection)
     return engine
 
 
