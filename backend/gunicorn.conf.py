@@ -12,7 +12,7 @@ bind = (
 
 # Each thread uses one database connection, and PostgreSQL allows 100 by default.
 workers = int(os.environ.get("WEB_CONCURRENCY") or min(os.cpu_count() or 1, 8))
-worker_class = "gthread"
+worker_class = "saff.gunicorn_worker.JsonErrorWorker"
 threads = POOL_SIZE
 
 # Invalid settings stop the master process. The pool connects lazily, so no connection is forked.
@@ -23,6 +23,9 @@ graceful_timeout = 30
 keepalive = 5
 # The control socket has one default path, for which two servers on a host would compete.
 control_socket_disable = True
+
+# gunicorn trusts no proxy header: the application reads X-Forwarded-For, by TRUSTED_PROXY_COUNT.
+forwarded_allow_ips = ""
 
 # gunicorn's access log would record query strings; the application writes its own.
 accesslog = None

@@ -1,0 +1,66 @@
+"""The child processes read the system clock, so these fixtures arrange data around it."""
+
+from datetime import UTC, datetime, timedelta
+from functools import partial
+
+import pytest
+
+from tests.faults.processes import run_server
+from tests.support.tcp_servers import serve_smtp
+
+
+@pytest.fixture
+def world(world):
+    world.set_time(datetime.now(UTC).isoformat())
+    return world
+
+
+@pytest.fixture
+def mosque(world):
+    """A mosque at which it is about noon, so that no test crosses its midnight."""
+    return world.create_mosque(timezone=f"Etc/GMT{world.clock().hour - 12:+d}")
+
+
+@pytest.fixture
+def create_session(world, mosque):
+    """By default a session starts in 50 minutes, with booking, waitlist and check-in all open."""
+
+    def create(minutes=50, **fields):
+        start = world.clock() + timedelta(minutes=minutes + mosque["utcOffsetMinutes"])
+        return world.create_session(
+            mosque, date=f"{start:%Y-%m-%d}", localTime=f"{start:%H:%M}", **fields
+        )
+
+    return create
+
+
+@pytest.fixture
+def session(create_session):
+    return create_session()
+
+
+@pytest.fixture
+def second_session(create_session):
+    return create_session(minutes=55)
+
+
+@pytest.fixture(scope="module")
+def smtp_server():
+    with serve_smtp() as server:
+        yield server
+
+
+@pytest.fixture(scope="module")
+def settings(database_url, smtp_server):
+    return {"DATABASE_URL": database_url, "SMTP_PORT": smtp_server.port}
+
+
+@pytest.fixture(scope="module")
+def start_server(settings):
+    return partial(run_server, **settings)
+
+
+@pytest.fixture(scope="module")
+def server(start_server):
+    with start_server(WEB_CONCURRENCY=2) as server:
+        yield server
