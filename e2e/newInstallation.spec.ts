@@ -6,12 +6,17 @@ import { expect, test } from './support/fixtures';
 
 test.use({ database: 'empty' });
 
-const signUp = async (app: AppDriver, data: TestData, email: string, displayName: string) => {
+const signIn = async (app: AppDriver, data: TestData, email: string) => {
   await app.open();
   await app.getField('E-mail address').fill(email);
   await app.getButton('Send my code').click();
   await app.getField('6-digit code').waitFor();
   await app.getField('6-digit code').fill(await data.getSignInCode(email));
+  return app;
+};
+
+const signUp = async (app: AppDriver, data: TestData, email: string, displayName: string) => {
+  await signIn(app, data, email);
   await app.getField('Display name').fill(displayName);
   await app.getButton('Continue').click();
   return app;
@@ -35,7 +40,7 @@ test('an empty database reaches a checked-in worshipper through the app alone', 
   });
 
   await test.step('approve', async () => {
-    const operator = await signUp(await createApp(), data, OPERATOR_EMAIL, 'Safiya');
+    const operator = await signIn(await createApp(), data, OPERATOR_EMAIL);
     await operator.getTab('Admin').click();
     await operator.getButton(/Masjid al-Falah/).click();
     await operator.getButton('Approve mosque').click();

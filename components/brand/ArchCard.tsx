@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  stub: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  stub: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

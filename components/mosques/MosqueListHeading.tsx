@@ -50,5 +50,5 @@ export const MosqueListHeading = ({ isSearching, isSortedByDistance }: MosqueLis
 };
 
 const styles = StyleSheet.create({
-  title: { paddingTop: spacing.sm },
+  title: { paddingTop: spacing.sm, marginBottom: -spacing.xs },
 });

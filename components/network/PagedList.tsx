@@ -65,6 +65,6 @@ export const PagedList = <Item,>({
 };
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
   spinner: { padding: spacing.lg },
 });

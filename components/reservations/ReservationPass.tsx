@@ -14,8 +14,8 @@ import type { Reservation } from '@/lib/api/schema';
 
 const MAX_CARD_WIDTH = 330;
 const QR_WIDTH_RATIO = 0.54;
-/** On a short screen, a smaller code keeps all of it above the actions. */
-const QR_HEIGHT_RATIO = 0.22;
+/** On a short screen, a smaller code leaves room for the actions. */
+const QR_HEIGHT_RATIO = 0.2;
 const STATUS_ICON_SIZE = 56;
 
 interface FactProps {

@@ -110,7 +110,7 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  card: { paddingBottom: spacing.lg },
   body: { gap: spacing.lg, padding: spacing.lg },
   count: { gap: spacing.xs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
