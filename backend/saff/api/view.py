@@ -7,6 +7,7 @@ from uuid import UUID
 
 from flask import Blueprint, Response, request
 from pydantic import BaseModel, ValidationError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from saff.api.context import RequestContext, get_services
 from saff.api.errors import convert_validation_error
@@ -46,7 +47,7 @@ class View:
         is_write = self.method != "GET"
         if is_write:
             # Buffer the body first, so that a slow upload holds no connection and no lock.
-            request.get_data()
+            read_body()
         with services.engine.connect() as connection:
             if not is_write:
                 # Saves the BEGIN and COMMIT round trips.
@@ -63,7 +64,7 @@ class View:
         inputs: dict[str, object] = {}
         try:
             if model := self.annotations.get("body"):
-                inputs["body"] = model.model_validate_json(request.get_data(), strict=True)
+                inputs["body"] = model.model_validate_json(read_body(), strict=True)
             if model := self.annotations.get("query"):
                 inputs["query"] = model.model_validate(drop_empty(request.args.to_dict()))
             if model := self.annotations.get("form"):
@@ -84,6 +85,14 @@ class View:
         if isinstance(result, BaseModel):
             return Response(result.model_dump_json(), self.status, content_type="application/json")
         return Response(status=204)
+
+
+def read_body() -> bytes:
+    body = request.get_data()
+    # Werkzeug truncates a chunked body at the limit, instead of refusing it.
+    if request.content_length is None and len(body) == request.max_content_length:
+        raise RequestEntityTooLarge
+    return body
 
 
 def drop_empty(parameters: dict[str, str]) -> dict[str, str]:

@@ -61,6 +61,11 @@ def set_push_token(connection: Connection, token_id: UUID, push_token: str | Non
     """Attach `push_token` to this sign-in, and detach it from any other."""
     if push_token is not None:
         lock_key(connection, f"push-token:{push_token}")
+        # Locking in id order keeps two sign-ins that exchange push tokens from deadlocking.
+        is_affected = (AuthToken.push_token == push_token) | (AuthToken.id == token_id)
+        connection.execute(
+            select(AuthToken.id).where(is_affected).order_by(AuthToken.id).with_for_update()
+        )
         connection.execute(
             update(AuthToken).where(AuthToken.push_token == push_token).values(push_token=None)
         )
