@@ -85,14 +85,14 @@ test('a new session repeats on the chosen days of its week', async ({ app, data,
 
 test('an administrator gives a volunteer access by e-mail address', async ({ app, data }) => {
   const mosque = await data.createMosque();
-  const volunteer = await data.createUser({ displayName: 'Bilal' });
+  const volunteer = await data.createUser();
   await app.open(`/admin/${mosque.id}?tab=profile`, mosque.admin);
 
   await app.getButton('Add a volunteer').click();
   await app.getField('E-mail address').fill(volunteer.email);
   await app.getButton('Add volunteer').click();
 
-  await expect(app.getButton('Remove Bilal')).toBeVisible();
+  await expect(app.getButton(`Remove ${volunteer.email}`)).toBeVisible();
   expect((await volunteer.request('GET /me')).roles).toEqual([
     { mosqueId: mosque.id, role: 'volunteer' },
   ]);

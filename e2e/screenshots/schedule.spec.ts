@@ -19,7 +19,7 @@ test.use({ database: 'empty' });
 /** Fills Thursday to Saturday of the current week, and opens Mosque Admin on Friday at noon. */
 const openBusyMosque = async (app: AppDriver, data: TestData, tab: string) => {
   await app.setTime('2027-01-14T05:00:00Z');
-  const admin = await data.createUser({ displayName: 'Imran Qureshi', email: 'imran@example.com' });
+  const admin = await data.createUser({ email: 'imran@example.com' });
   const mosque = await data.createMosque({ name: 'Masjid an-Noor' }, admin);
   const path = { mosqueId: mosque.id };
   for (const [prayer, localTime] of DAILY_TIMES) {
@@ -31,11 +31,7 @@ const openBusyMosque = async (app: AppDriver, data: TestData, tab: string) => {
   await data.bookSpots(await data.createSession({ mosque, note: 'English khutbah' }), 44);
   await data.bookSpots(await data.createSession({ mosque, localTime: '14:15' }), 15);
   await data.cancelSession(await data.createSession({ mosque, localTime: '14:45' }));
-  const volunteer = await data.createUser({
-    displayName: 'Bilal Osman',
-    email: 'bilal@example.com',
-  });
-  for (const email of [volunteer.email, 'hamza.ali@example.com']) {
+  for (const email of ['bilal@example.com', 'hamza.ali@example.com']) {
     await mosque.admin.request('POST /mosques/{mosqueId}/admins', {
       path,
       body: { email, role: 'volunteer' },
@@ -134,7 +130,7 @@ test('team', async ({ app, data }) => {
   await app.getText(/^Volunteers check people in/).scrollIntoViewIfNeeded();
   await captureState(app, 'team', { withNarrow: true });
 
-  await app.getButton('Remove Bilal Osman').click();
+  await app.getButton('Remove bilal@example.com').click();
   await captureState(app, 'team-remove');
 
   await app.getButton('Go back').click();

@@ -6,16 +6,23 @@ import { data, fillField, findButton, openApp, pressButton, server } from '../te
 
 const ASSIGN_ROUTE = 'POST /mosques/{mosqueId}/admins';
 
+const buildMember = (email: string, role: Schemas['Role']) => ({
+  userId: email.split('@')[0]!,
+  email,
+  displayName: null,
+  role,
+});
+
 let members: Schemas['StaffMember'][];
 
 beforeEach(() => {
   members = [
-    { userId: 'imran', email: 'imran@example.com', displayName: 'Imran', role: 'admin' },
-    { userId: 'bilal', email: 'bilal@example.com', displayName: 'Bilal', role: 'volunteer' },
+    buildMember('imran@example.com', 'admin'),
+    buildMember('bilal@example.com', 'volunteer'),
   ];
   server.override('GET /mosques/{mosqueId}/admins', () => buildPage(members));
   server.override(ASSIGN_ROUTE, ({ body }) => {
-    const member = { userId: body.email, displayName: null, ...body };
+    const member = buildMember(body.email, body.role);
     members = [...members, member];
     return member;
   });
@@ -30,13 +37,13 @@ describe('an administrator', () => {
     await openApp(`/admin/${id}?tab=profile`, admin);
   });
 
-  it('adds a volunteer who has never signed in', async () => {
+  it('adds a volunteer by a trimmed, lower-case address', async () => {
     await pressButton('Add a volunteer');
     await fillField('E-mail address', ' Hamza@Example.com ');
 
     await pressButton('Add volunteer');
 
-    expect(await screen.findByText('Not signed in yet')).toBeVisible();
+    expect(await screen.findByText('hamza@example.com')).toBeVisible();
     expect(members.at(-1)).toMatchObject({ email: 'hamza@example.com', role: 'volunteer' });
   });
 
@@ -55,18 +62,18 @@ describe('an administrator', () => {
   });
 
   it('removes a volunteer after a confirmation', async () => {
-    await pressButton('Remove Bilal');
+    await pressButton('Remove bilal@example.com');
 
     await pressButton('Remove from team');
 
-    expect(await screen.findByText('Bilal was removed')).toBeVisible();
+    expect(await screen.findByText('bilal@example.com was removed')).toBeVisible();
     expect(members.map(({ userId }) => userId)).toEqual(['imran']);
   });
 
   it('cannot remove an administrator', async () => {
-    await findButton('Remove Bilal');
+    await findButton('Remove bilal@example.com');
 
-    expect(screen.queryByRole('button', { name: 'Remove Imran' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Remove imran@example.com' })).toBeNull();
   });
 });
 
@@ -87,8 +94,8 @@ describe('an operator', () => {
   });
 
   it('is warned before removing the only administrator', async () => {
-    await pressButton('Remove Imran');
+    await pressButton('Remove imran@example.com');
 
-    expect(await screen.findByText(/^Imran is the only administrator/)).toBeVisible();
+    expect(await screen.findByText(/^imran@example.com is the only administrator/)).toBeVisible();
   });
 });

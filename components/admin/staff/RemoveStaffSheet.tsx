@@ -21,21 +21,21 @@ export const RemoveStaffSheet = ({
   const { t } = useTranslation();
   const showToast = useShowToast();
   const removal = useRemoveStaff(mosqueId, member.userId);
-  const name = member.displayName ?? member.email;
+  const { email } = member;
   const adminConsequence = isLastAdmin ? 'lastAdmin' : 'admin';
   const consequence = member.role === 'volunteer' ? 'volunteer' : adminConsequence;
 
   return (
     <ConfirmSheet
       title={t('profile.staff.removeTitle')}
-      message={t(`profile.staff.removeMessage.${consequence}`, { name })}
+      message={t(`profile.staff.removeMessage.${consequence}`, { email })}
       confirmLabel={t('profile.staff.removeConfirm')}
       mutation={removal}
       onConfirm={() =>
         removal.mutate(undefined, {
           onSuccess: () => {
             onClose();
-            showToast({ title: t('profile.staff.removed', { name }) });
+            showToast({ title: t('profile.staff.removed', { email }) });
           },
         })
       }

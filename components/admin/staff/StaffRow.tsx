@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -14,23 +13,20 @@ interface StaffRowProps {
   onRemove?: () => void;
 }
 
-export const StaffRow = ({ member: { displayName, email, role }, onRemove }: StaffRowProps) => {
+/** Shows no name: that would tell an administrator whether any typed address has an account. */
+export const StaffRow = ({ member: { email, role }, onRemove }: StaffRowProps) => {
   const { t } = useTranslation();
-  const name = displayName ?? email;
   const isVolunteer = role === 'volunteer';
 
   return (
     <Row
-      leading={<Avatar name={name} />}
-      title={displayName ?? t('profile.staff.notSignedIn')}
-      titleColor={displayName === null ? 'textSecondary' : 'text'}
-      subtitle={email}
+      title={email}
       trailing={
         onRemove && (
           <IconButton
             icon="person-remove-outline"
-            label={t('profile.staff.removeMember', { name })}
-            fill="surface"
+            label={t('profile.staff.removeMember', { email })}
+            fill="surfaceMuted"
             onPress={onRemove}
           />
         )
