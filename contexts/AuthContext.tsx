@@ -5,6 +5,7 @@ import { useClock } from '@/contexts/ClockContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { isUnanswered, type ApiError } from '@/lib/api/errors';
 import { queryKeys } from '@/lib/api/queryKeys';
@@ -45,6 +46,7 @@ export const AuthProvider = ({ initialState, offlineCache, children }: AuthProvi
   const { api, secureStore, notifications, crashReporter } = useServices();
   const clock = useClock();
   const connectivity = useConnectivityMonitor();
+  const isOffline = useIsOffline();
   const [{ credentials, queryClient }, setState] = useState(initialState);
 
   // The removal also runs at each signed-out launch, which completes an interrupted sign-out.
@@ -55,6 +57,13 @@ export const AuthProvider = ({ initialState, offlineCache, children }: AuthProvi
     offlineCache.remove().catch(crashReporter.recordError);
     notifications.replaceReminders([]).catch(crashReporter.recordError);
   }, [credentials, queryClient, offlineCache, notifications, crashReporter]);
+
+  // After an offline sign-out the server still holds the push token, so the device disables it.
+  useEffect(() => {
+    if (!credentials) {
+      void notifications.unregisterPushToken();
+    }
+  }, [credentials, isOffline, notifications]);
 
   const value = useMemo(() => {
     const storeSignIn = async ({ token, user }: SignInResult) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCreateReservation, type BookingRequest } from '@/hooks/useReservationMutations';
-import { isUnanswered } from '@/lib/api/errors';
+import { isUnanswered, mayHaveBeenSaved } from '@/lib/api/errors';
 import type { Mosque, Reservation, TimetableSession } from '@/lib/api/schema';
 import { canJoinWaitlist } from '@/lib/timetable';
 
@@ -68,9 +68,10 @@ export const useBookingForm = (
       setChosenSpots(Math.max(chosenSpots, spotsLeft + 1));
     },
 
-    /** After an unknown outcome this repeats the same request, whose key prevents a duplicate. */
+    /** Repeats a request that may have been saved, so that its key prevents a duplicate. */
     submit: () => {
-      const request = isOutcomeUnknown && booking.variables ? booking.variables : createRequest();
+      const previousRequest = mayHaveBeenSaved(booking.error) ? booking.variables : undefined;
+      const request = previousRequest ?? createRequest();
       booking.mutate(request, { onSuccess: onBooked });
     },
   };

@@ -25,6 +25,8 @@ const loadStartupState = async ({ localStore, secureStore }: Services): Promise<
   const offlineCache = createOfflineCache(localStore);
   if (credentials) {
     await offlineCache.restore(queryClient, credentials.userId);
+    // However recent the stored data is, a launch shows it and then refetches it.
+    await queryClient.invalidateQueries();
   }
   return { preferences, authState: { credentials, queryClient }, offlineCache };
 };

@@ -73,6 +73,8 @@ export interface NotificationService extends Permission {
   onOpen(listener: () => void): Unsubscribe;
   /** Makes `reminders` the complete set of scheduled local notifications. */
   replaceReminders(reminders: LocalReminder[]): Promise<void>;
+  /** Invalidates this device's push token. On Android that takes effect only with a connection. */
+  unregisterPushToken(): Promise<void>;
 }
 
 export interface DateTimeInputProps {

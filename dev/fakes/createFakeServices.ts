@@ -78,6 +78,9 @@ export const createFakeServices = (
       replaceReminders: async (reminders) => {
         records.reminders = reminders;
       },
+      unregisterPushToken: async () => {
+        records.pushUnregistrationCount += 1;
+      },
     },
     files: {
       pickSpreadsheet: async () => {

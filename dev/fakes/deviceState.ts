@@ -31,6 +31,7 @@ export interface DeviceRecords {
   sharedFiles: { name: string; mimeType: string; text: string }[];
   reminders: LocalReminder[];
   crashReports: { name: string; message: string }[];
+  pushUnregistrationCount: number;
   systemSettingsOpenCount: number;
   keepBrightCount: number;
   keepAwakeCount: number;
@@ -60,6 +61,7 @@ export const createDeviceRecords = (): DeviceRecords => ({
   sharedFiles: [],
   reminders: [],
   crashReports: [],
+  pushUnregistrationCount: 0,
   systemSettingsOpenCount: 0,
   keepBrightCount: 0,
   keepAwakeCount: 0,

@@ -33,6 +33,10 @@ export const getErrorCode = (error: unknown): ApiErrorCode | undefined =>
 export const getErrorBody = (error: unknown): ErrorBody | undefined =>
   error instanceof ApiError ? error.body : undefined;
 
-/** True when the server sent no answer, so that a write may or may not have been saved. */
+/** True when the server sent no answer. */
 export const isUnanswered = (error: unknown): boolean =>
   error instanceof ApiError && error.body === undefined;
+
+/** True when a write may have been saved: a 503 can also follow a commit whose reply was lost. */
+export const mayHaveBeenSaved = (error: unknown): boolean =>
+  isUnanswered(error) || getErrorCode(error) === 'SERVICE_UNAVAILABLE';

@@ -59,4 +59,7 @@ export const notifications: NotificationService = {
         .slice(0, MAX_REMINDER_COUNT);
       await Promise.all(earliestReminders.map(scheduleReminder));
     }),
+
+  // Android rejects while offline, and without Google Play services, where it has no token.
+  unregisterPushToken: () => Notifications.unregisterForNotificationsAsync().catch(() => undefined),
 };

@@ -163,6 +163,15 @@ describe('account', () => {
     expect(await loadCredentials(services.secureStore)).toBeNull();
   });
 
+  test('signing out offline stops push messages', async () => {
+    await openSettings();
+    await setConnected(false);
+
+    await signOut();
+
+    expect(device.records.pushUnregistrationCount).toBe(1);
+  });
+
   test('deletion waits for the confirmation', async () => {
     await openSettings();
 

@@ -18,6 +18,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const library = jest.mocked(Notifications);
@@ -30,6 +31,12 @@ beforeEach(() => {
   jest.resetAllMocks();
   jest.useFakeTimers({ now: NOW });
   setPermissionStatus('granted');
+});
+
+test('unregistering the push token tolerates a device without a connection', async () => {
+  library.unregisterForNotificationsAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(notifications.unregisterPushToken()).resolves.toBeUndefined();
 });
 
 test('creates the channel before the permission prompt, on Android only', async () => {
