@@ -1,11 +1,12 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getRosterPath, getScannerPath, reserveAs } from '../api/doorData';
 import type { Schemas } from '../api/routes';
 import { toInstant, type TestSession } from '../api/testData';
-import { advanceTime, data, device, openApp, setTime } from '../testApp';
+import { advanceTime, data, device, findButton, openApp, setTime } from '../testApp';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+export const UNKNOWN_CODE = 'K7M4PX29';
 
 /** Creates Jumu'ah at 13:30 with Aisha's reservation of 2 spots. */
 export const createDoor = async () => {
@@ -18,10 +19,21 @@ export const openRoster = (session: TestSession, time = '13:10', user = session.
   return openApp(getRosterPath(session), user);
 };
 
-export const openScanner = (session: TestSession, time = '13:10') => {
+const openScanner = (session: TestSession, time = '13:10') => {
   setTime(toInstant(time));
   return openApp(getScannerPath(session), session.mosque.admin);
 };
+
+/** Opens the scanner of `createDoor`'s session. */
+export const openDoor = async (time?: string) => {
+  const door = await createDoor();
+  await openScanner(door.session, time);
+  await findButton('Type a code');
+  await advanceTime(0);
+  return door;
+};
+
+export const getResult = () => screen.getByTestId('scan-result');
 
 /** Reports one camera frame. */
 export const scanCode = async (text: string): Promise<void> => {
