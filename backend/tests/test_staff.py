@@ -24,7 +24,16 @@ def test_administrator_assigns_a_volunteer(admin, worshipper, path):
     member = get_json(admin.post(path, {"email": worshipper.email, "role": "volunteer"}))
 
     assert member in admin.list_items(path)
-    assert (member["displayName"], member["role"]) == ("Maryam Hussain", "volunteer")
+    assert (member["email"], member["role"]) == (worshipper.email, "volunteer")
+
+
+def test_assignment_does_not_reveal_whether_an_address_has_an_account(admin, worshipper, path):
+    existing, unknown = (
+        get_json(admin.post(path, {"email": email, "role": "volunteer"}))
+        for email in (worshipper.email, "nobody@example.com")
+    )
+
+    assert {field for field in existing if existing[field] != unknown[field]} == {"userId", "email"}
 
 
 def test_administrator_cannot_assign_an_administrator(admin, worshipper, path):

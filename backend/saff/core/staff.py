@@ -14,13 +14,12 @@ from saff.core.models import RoleGrant, User
 class StaffRecord(NamedTuple):
     user_id: UUID
     email: str
-    display_name: str | None
     role: Role
 
 
 def list_staff(connection: Connection, mosque_id: UUID) -> list[StaffRecord]:
     statement = (
-        select(User.id, User.email, User.display_name, RoleGrant.role)
+        select(User.id, User.email, RoleGrant.role)
         .join_from(RoleGrant, User)
         .where(RoleGrant.mosque_id == mosque_id)
         .order_by(RoleGrant.role.desc(), User.email)
@@ -56,7 +55,7 @@ def assign_role(
     if Role.ADMIN in (role, get_granted_role(connection, user.id, mosque_id)):
         access.require_operator(connection, actor_id)
     grant_role(connection, user.id, mosque_id, role)
-    return StaffRecord(user.id, user.email, user.display_name, role)
+    return StaffRecord(user.id, user.email, role)
 
 
 def remove_role(connection: Connection, actor_id: UUID, mosque_id: UUID, user_id: UUID) -> None:

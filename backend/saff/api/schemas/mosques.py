@@ -146,9 +146,10 @@ class MosqueRejection(RequestModel):
 
 
 class StaffMember(ResponseModel):
+    """Has no profile field, which would tell an administrator who has an account."""
+
     user_id: UUID
     email: str
-    display_name: str | None
     role: Role
 
 
