@@ -6,7 +6,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import text
 
-from saff.core import accounts, queries, tokens
+from saff.core import access, accounts, queries, tokens
 from saff.core.errors import DomainError
 from saff.core.models import Reservation
 from tests.support.client import get_error, get_json, get_outcomes, run_concurrently
@@ -165,6 +165,33 @@ def test_sign_in_racing_account_deletion_does_not_deadlock(world, worshipper):
         accounts.delete_account(connection, user, world.clock())
 
     assert get_error(verification.result()) == (401, "INVALID_SIGN_IN_CODE")
+
+
+@repeat
+def test_sign_ins_that_exchange_push_tokens_do_not_deadlock(world, attempt):
+    users = [world.sign_in(pushToken=f"ios:{index}") for index in range(8)]
+
+    responses = run_concurrently(
+        *(
+            partial(user.patch, "/me", {"pushToken": f"ios:{index ^ 1}"})
+            for index, user in enumerate(users)
+        )
+    )
+
+    assert get_outcomes(responses) == ["OK"] * 8
+
+
+def test_role_granted_while_managed_mosques_are_listed(world, mosque, worshipper, monkeypatch):
+    def list_roles_then_grant(connection, user_id):
+        monkeypatch.undo()
+        roles = access.list_roles(connection, user_id)
+        body = {"email": worshipper.email, "role": "admin"}
+        get_json(world.operator.post(f"/mosques/{mosque['id']}/admins", body))
+        return roles
+
+    monkeypatch.setattr(access, "list_roles", list_roles_then_grant)
+
+    assert worshipper.get("/admin/mosques").status_code == 200
 
 
 def test_lock_timeout_answers_service_unavailable(world, worshipper, session):

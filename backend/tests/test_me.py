@@ -1,5 +1,6 @@
 import pytest
 
+from saff.core.models import Base
 from tests.support.client import get_error, get_field_errors, get_json
 
 
@@ -67,6 +68,24 @@ def test_address_starts_empty_after_deletion(world, worshipper):
     worshipper.delete("/me")
 
     assert world.sign_in(email=worshipper.email).list_items("/reservations") == []
+
+
+def test_deletion_leaves_no_personal_data_in_any_table(world, mosque, session, second_session):
+    user = world.sign_in("Maryam", "maryam@example.com", pushToken="ios:maryam")
+    user_id = get_json(user.get("/me"))["id"]
+    user.cancel(user.reserve(session, key="maryam-key", attendeeNote="Maryam and Yusuf"))
+    user.reserve(second_session)
+    world.operator.cancel_session(second_session)
+    world.set_mosque_status(world.request_mosque(user), "approve")
+    get_json(world.anonymous.post("/auth/code", {"email": user.email}))
+
+    user.delete("/me")
+
+    with world.engine.begin() as connection:
+        rows = [connection.execute(table.select()).all() for table in Base.metadata.sorted_tables]
+    content = str([list(row) for table_rows in rows for row in table_rows]).lower()
+    assert mosque["id"] in content
+    assert [value for value in ("maryam", "yusuf", user_id) if value in content] == []
 
 
 def test_mosque_that_loses_its_last_administrator_is_flagged(world, worshipper):
