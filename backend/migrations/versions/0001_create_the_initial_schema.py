@@ -85,6 +85,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sort_name", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_fragments", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("unit_vector", sa.ARRAY(sa.Double()), nullable=False),
         sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name="fk_mosques_requester_id"),
         sa.PrimaryKeyConstraint("id", name="pk_mosques"),
@@ -103,6 +104,9 @@ def upgrade() -> None:
         ["search_text"],
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_mosques_search_fragments", "mosques", ["search_fragments"], postgresql_using="gin"
     )
     op.create_index("ix_mosques_sort_name_id", "mosques", ["sort_name", "id"])
     op.create_index("ix_mosques_status_sort_name_id", "mosques", ["status", "sort_name", "id"])
@@ -244,6 +248,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_reservations_session_id_sort_name_id", "reservations", ["session_id", "sort_name", "id"]
     )
+    op.create_index("ix_reservations_user_id_date", "reservations", ["user_id", "date"])
     op.create_index(
         "ix_reservations_user_id_idempotency_key",
         "reservations",

@@ -8,7 +8,7 @@ from sqlalchemy import Connection, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from saff.core import queries, reservation_changes, reservation_store
-from saff.core.enums import LIVE_STATUSES, ReservationStatus
+from saff.core.enums import ACTIVE_STATUSES
 from saff.core.models import Mosque, PrayerSession, Reservation, SignInCode, User
 from saff.core.records import UserRecord
 from saff.core.search import build_sort_name
@@ -27,7 +27,8 @@ def get_or_create_user(connection: Connection, email: str, now: datetime) -> Use
 
 def lock_booked_sessions(connection: Connection, user_id: UUID) -> list[UUID]:
     session_ids = select(Reservation.session_id).where(Reservation.user_id == user_id)
-    return list(queries.lock_sessions(connection, PrayerSession.id.in_(session_ids)))
+    statement = queries.LOCK_SESSIONS.with_only_columns(PrayerSession.id)
+    return list(connection.scalars(statement.where(PrayerSession.id.in_(session_ids))))
 
 
 def update_profile(
@@ -55,11 +56,11 @@ def delete_account(connection: Connection, user: UserRecord, now: datetime) -> N
     )
     session_ids = lock_booked_sessions(connection, user.id)
     is_own = Reservation.user_id == user.id
+    is_future = Reservation.status.in_(ACTIVE_STATUSES) & (PrayerSession.starts_at > now)
     for reservation in queries.find_reservations(
-        connection, is_own, Reservation.status.in_(LIVE_STATUSES)
+        connection, is_own, is_future | queries.IS_WAITLISTED
     ):
-        if reservation.status is ReservationStatus.WAITLISTED or now < reservation.session.locks_at:
-            reservation_changes.release_reservation(connection, reservation, now)
+        reservation_changes.release_reservation(connection, reservation, now)
     reservation_store.update_reservations(
         connection,
         session_ids,

@@ -10,7 +10,11 @@ SIGN_IN_CODE_LENGTH = 6
 
 
 def generate_check_in_code() -> str:
-    return "".join(secrets.choice(CHECK_IN_ALPHABET) for _ in range(CHECK_IN_CODE_LENGTH))
+    # One draw for the whole code: each is a system call, made while a session is locked.
+    base = len(CHECK_IN_ALPHABET)
+    number = secrets.randbelow(base**CHECK_IN_CODE_LENGTH)
+    digits = (number // base**position % base for position in range(CHECK_IN_CODE_LENGTH))
+    return "".join(CHECK_IN_ALPHABET[digit] for digit in digits)
 
 
 def generate_sign_in_code() -> str:

@@ -24,7 +24,7 @@ from saff.core.models.base import is_one_of
 from saff.core.paging import NAME_CURSOR, Page, build_page, decode_cursor
 from saff.core.queries import MOSQUE_COLUMNS, is_any_of
 from saff.core.records import CHECK_IN_GRACE, MosqueRecord, SessionRecord
-from saff.core.search import match_all_words
+from saff.core.search import list_short_words, match_all_words
 
 PAGE_SIZE = 30
 MAX_LISTED_REQUESTS = 50
@@ -51,6 +51,14 @@ class ManagedMosque(NamedTuple):
     requester_name: str | None
     requester_email: str | None
     current_session: SessionRecord | None
+
+
+def match_query(query: str) -> ColumnElement[bool]:
+    condition = match_all_words(Mosque.search_text, query)
+    if short_words := list_short_words(query):
+        # Implied by the first condition, but an index can evaluate it.
+        condition &= Mosque.search_fragments.contains(short_words)
+    return condition
 
 
 def fetch_page(connection: Connection, statement: Executable) -> Page[SortedMosque]:
@@ -102,7 +110,7 @@ def list_approved(
     now: datetime,
 ) -> Page[ListedMosque]:
     condition = is_one_of(Mosque.status, MosqueStatus.APPROVED)
-    condition &= match_all_words(Mosque.search_text, query)
+    condition &= match_query(query)
     if origin is None:
         page = list_by_name(connection, condition, cursor)
     else:
@@ -129,7 +137,7 @@ def list_managed(
 ) -> Page[ManagedMosque]:
     role_by_mosque_id = dict(access.list_roles(connection, user_id))
     is_operator = Role.OPERATOR in role_by_mosque_id.values()
-    condition = match_all_words(Mosque.search_text, query)
+    condition = match_query(query)
     if scope is ManagedMosqueScope.MINE:
         condition &= is_any_of(Mosque.id, list(filter(None, role_by_mosque_id)))
     else:

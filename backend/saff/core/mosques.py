@@ -15,7 +15,7 @@ from saff.core.errors import FieldError, FieldErrorReason
 from saff.core.geography import Coordinates, compute_unit_vector
 from saff.core.models import Mosque, PrayerSession
 from saff.core.records import MosqueRecord
-from saff.core.search import build_sort_name, normalize_text
+from saff.core.search import build_sort_name, list_fragments, normalize_text
 
 
 @dataclass(frozen=True)
@@ -32,10 +32,12 @@ class MosqueProfile:
 
 
 def build_row_values(mosque: MosqueRecord) -> dict[str, Any]:
+    search_text = normalize_text(f"{mosque.name} {mosque.area} {mosque.address_text}")
     return {
-        **asdict(mosque),
+        **vars(mosque),
         "sort_name": build_sort_name(mosque.name),
-        "search_text": normalize_text(f"{mosque.name} {mosque.area} {mosque.address_text}"),
+        "search_text": search_text,
+        "search_fragments": list_fragments(search_text),
         "unit_vector": compute_unit_vector(Coordinates(mosque.lat, mosque.lng)),
     }
 
@@ -85,7 +87,10 @@ def approve_mosque(connection: Connection, mosque_id: UUID, now: datetime) -> Mo
     if mosque.status is MosqueStatus.SUSPENDED:
         # Spots that were freed during the suspension have not been offered to the waitlists.
         sessions = queries.lock_sessions(
-            connection, PrayerSession.mosque_id == mosque_id, PrayerSession.starts_at > now
+            connection,
+            PrayerSession.mosque_id == mosque_id,
+            PrayerSession.starts_at > now,
+            waitlist.HAS_WAITLIST,
         )
         waitlist.promote_entries(connection, sessions, now)
     elif mosque.status is not MosqueStatus.APPROVED and mosque.requester_id is not None:

@@ -65,6 +65,7 @@ GET_MOSQUE = select(*MOSQUE_COLUMNS).where(Mosque.id == bindparam("id"))
 LOCK_MOSQUE = GET_MOSQUE.with_for_update(key_share=True)
 GET_SESSION = SELECT_SESSIONS.where(PrayerSession.id == bindparam("id"))
 LOCK_SESSION = GET_SESSION.with_for_update(of=PrayerSession)
+LOCK_SESSIONS = SELECT_SESSIONS.order_by(PrayerSession.id).with_for_update(of=PrayerSession)
 GET_RESERVATION = SELECT_RESERVATIONS.where(Reservation.id == bindparam("id"))
 
 
@@ -118,12 +119,7 @@ def lock_sessions(
     connection: Connection, *conditions: ColumnElement[bool]
 ) -> dict[UUID, SessionRecord]:
     """Lock the matching sessions in ascending id order."""
-    statement = (
-        SELECT_SESSIONS.where(*conditions)
-        .order_by(PrayerSession.id)
-        .with_for_update(of=PrayerSession)
-    )
-    sessions = map(read_session, connection.execute(statement))
+    sessions = map(read_session, connection.execute(LOCK_SESSIONS.where(*conditions)))
     return {session.id: session for session in sessions}
 
 

@@ -131,17 +131,20 @@ def update_reservations(
     condition: ColumnElement[bool],
     **values: Any,
 ) -> None:
-    """Set `values` on the matching reservations of the sessions, and recount those sessions."""
+    """Set `values` on the matching reservations of the sessions, and update their counters."""
     connection.execute(
         update(Reservation)
         .where(is_any_of(Reservation.session_id, session_ids), condition)
         .values(**values)
     )
-    connection.execute(
+    statement = (
         update(PrayerSession)
         .where(is_any_of(PrayerSession.id, session_ids))
-        .values(booked_spots=SUM_ACTIVE_SPOTS, revision=PrayerSession.revision + 1)
+        .values(revision=PrayerSession.revision + 1)
     )
+    if values.keys() & {"spots", "status"}:
+        statement = statement.values(booked_spots=SUM_ACTIVE_SPOTS)
+    connection.execute(statement)
 
 
 def delete_reservation(connection: Connection, reservation: ReservationRecord) -> None:

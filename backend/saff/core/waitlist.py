@@ -2,37 +2,49 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Connection, select
+from sqlalchemy import Connection, exists, select
 
 from saff.core import notifications, queries, reservation_store
 from saff.core.enums import MosqueStatus, NotificationKind, ReservationStatus
-from saff.core.models import Reservation
+from saff.core.models import PrayerSession, Reservation
 from saff.core.queries import IS_WAITLISTED, is_any_of
 from saff.core.records import SessionRecord
+
+HAS_WAITLIST = exists().where(Reservation.session_id == PrayerSession.id, IS_WAITLISTED)
 
 
 def select_fitting_entries(connection: Connection, session: SessionRecord) -> list[UUID]:
     """Choose whole parties in joining order, passing over those that do not fit."""
     spots_left = session.spots_left
-    entries = connection.execute(
-        select(Reservation.id, Reservation.spots)
-        .where(Reservation.session_id == session.id, IS_WAITLISTED, Reservation.spots <= spots_left)
-        .order_by(Reservation.waitlist_order)
-    )
     entry_ids = []
-    for entry_id, spots in entries:
-        if spots <= spots_left:
-            entry_ids.append(entry_id)
-            spots_left -= spots
+    last_order = -1
+    while spots_left:
+        # A party takes at least one spot, so a batch need not be longer than `spots_left`.
+        entries = connection.execute(
+            select(Reservation.id, Reservation.spots, Reservation.waitlist_order)
+            .where(
+                Reservation.session_id == session.id,
+                IS_WAITLISTED,
+                Reservation.spots <= spots_left,
+                Reservation.waitlist_order > last_order,
+            )
+            .order_by(Reservation.waitlist_order)
+            .limit(spots_left)
+        ).all()
+        if not entries:
+            break
+        for entry_id, spots, _ in entries:
+            if spots <= spots_left:
+                entry_ids.append(entry_id)
+                spots_left -= spots
+        last_order = entries[-1].waitlist_order
     return entry_ids
 
 
 def promote_entries(connection: Connection, session_ids: Collection[UUID], now: datetime) -> None:
     """Give the free spots of the locked sessions to their waitlists."""
     waitlisted_session_ids = connection.scalars(
-        select(Reservation.session_id)
-        .where(is_any_of(Reservation.session_id, session_ids), IS_WAITLISTED)
-        .distinct()
+        select(PrayerSession.id).where(is_any_of(PrayerSession.id, session_ids), HAS_WAITLIST)
     ).all()
     for session_id in waitlisted_session_ids:
         session = queries.get_session(connection, session_id)

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, CheckConstraint, Double, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Double, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saff.core.enums import MosqueStatus, Role
@@ -19,6 +20,7 @@ class Mosque(Base):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
+        Index(None, "search_fragments", postgresql_using="gin"),
         Index(
             "ix_mosques_nearest",
             text("cube(unit_vector)"),
@@ -45,6 +47,7 @@ class Mosque(Base):
     # Derived from the profile by `mosques.build_row_values`.
     sort_name: Mapped[str]
     search_text: Mapped[str]
+    search_fragments: Mapped[list[str]] = mapped_column(ARRAY(Text))
     unit_vector: Mapped[list[float]] = mapped_column(ARRAY(Double))
 
 

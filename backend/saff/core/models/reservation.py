@@ -24,6 +24,7 @@ class Reservation(Base):
             postgresql_where=text("status IN ('reserved', 'checked_in', 'waitlisted')"),
         ),
         Index(None, "user_id", "idempotency_key", unique=True),
+        Index(None, "user_id", "date"),
         Index(None, "session_id", "sort_name", "id"),
         Index(
             "ix_reservations_waitlist",
