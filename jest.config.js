@@ -21,4 +21,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file includes the transformation of every module that a screen imports.
   testTimeout: 120_000,
+  // A worker retains the modules of each file that it has run.
+  workerIdleMemoryLimit: '1500MB',
 };

@@ -13,15 +13,25 @@ textarea {
   scrollbar-width: none;
 }
 
-.date-time-input {
-  box-sizing: border-box;
-  height: 52px;
-  min-width: 0;
-  padding: 0 16px;
-  border: 1px solid rgb(128 128 128 / 30%);
-  border-radius: 14px;
-  background: transparent;
-  font:
-    17px system-ui,
-    sans-serif;
+/* A switch is a track, a thumb and a checkbox. These rules give it the shape of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  & > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-top: 2px;
+    margin-inline-start: 2px !important;
+    background-color: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-inline-start: -29px !important;
+  }
 }

@@ -203,13 +203,14 @@ describe('states', () => {
     expect(await screen.findByText(/could not be found/)).toBeOnTheScreen();
   });
 
-  test('a suspended mosque says that it takes no reservations', async () => {
-    const mosque = await data.createMosque();
+  test('a suspended mosque has disabled rows and says why', async () => {
+    const { mosque } = await data.createSession();
     const operator = await data.signInOperator();
     await operator.request('POST /mosques/{mosqueId}/suspend', { path: { mosqueId: mosque.id } });
 
     await openMosque(mosque);
 
     expect(await screen.findByText(/not taking reservations/)).toBeOnTheScreen();
+    expect(await findButton(/1:30 PM/)).toBeDisabled();
   });
 });

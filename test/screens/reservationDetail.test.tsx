@@ -6,6 +6,7 @@ import {
   advanceTime,
   data,
   device,
+  expireRequestTimeout,
   fillField,
   findButton,
   openApp,
@@ -102,6 +103,17 @@ describe('changing spots', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2, max: 3 });
   });
 
+  test('saving only the note keeps the spots that another phone set', async () => {
+    const { user, reservation } = await openNewReservation({ spots: 2 });
+    await data.change(user, reservation, { spots: 4 });
+    await pressButton('Change spots');
+    await fillField('Who is coming? (optional)', 'Aisha');
+
+    await pressButton('Save changes');
+
+    expect(await data.listReservations(user)).toMatchObject([{ spots: 4, attendeeNote: 'Aisha' }]);
+  });
+
   test('FULL is shown and the reservation is unchanged', async () => {
     const { user, session } = await openNewReservation({ spots: 2, capacity: 3 });
     await pressButton('Change spots');
@@ -114,7 +126,7 @@ describe('changing spots', () => {
     expect(await data.listReservations(user)).toMatchObject([{ spots: 2 }]);
   });
 
-  test('a reservation cancelled on another phone is reported', async () => {
+  test('the sheet gives way to a cancellation made on another phone', async () => {
     const { user, reservation } = await openNewReservation();
     await pressButton('Change spots');
     await pressButton('Increase');
@@ -122,7 +134,8 @@ describe('changing spots', () => {
 
     await pressButton('Save changes');
 
-    expect(await screen.findByText('This reservation is no longer active.')).toBeOnTheScreen();
+    expect(await screen.findByText('You cancelled this reservation.')).toBeOnTheScreen();
+    expect(screen.queryByText('Save changes')).not.toBeOnTheScreen();
   });
 });
 
@@ -154,6 +167,18 @@ describe('cancelling', () => {
 
     expect(screen.queryByText('Cancel this reservation?')).not.toBeOnTheScreen();
     expect(server.getRequests('POST /reservations/{reservationId}/cancel')).toEqual([]);
+  });
+
+  test('the sheet closes when a request that timed out was saved', async () => {
+    await openNewReservation();
+    server.stall('POST /reservations/{reservationId}/cancel');
+    await pressButton('Cancel');
+    await pressButton('Cancel reservation');
+
+    await expireRequestTimeout();
+
+    expect(await screen.findByText('You cancelled this reservation.')).toBeOnTheScreen();
+    expect(screen.queryByText('Cancel this reservation?')).not.toBeOnTheScreen();
   });
 
   test('a refusal is shown in the sheet', async () => {

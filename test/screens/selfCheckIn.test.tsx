@@ -91,6 +91,16 @@ test('a scan at the door appears unprompted', async () => {
   expect(await screen.findByText('Checked in at 12:00 PM')).toBeOnTheScreen();
 });
 
+test('a no-show appears unprompted', async () => {
+  await openNewReservation(OPEN_SESSION);
+  setTime(toInstant('12:51'));
+  await server.runJobs();
+
+  await advanceTime(15_000);
+
+  expect(await screen.findByText('No-show')).toBeOnTheScreen();
+});
+
 test('a server error is shown and the button stays enabled', async () => {
   await openNewReservation(OPEN_SESSION);
   server.fail('POST /reservations/{reservationId}/checkin', 'SERVICE_UNAVAILABLE');

@@ -9,7 +9,6 @@ import {
   openApp,
   pressButton,
   pressRow,
-  pullToRefresh,
   server,
   setTime,
 } from '../testApp';
@@ -82,12 +81,12 @@ describe('an entry', () => {
     expect(await data.listReservations(user)).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  test('shows its code once it is promoted', async () => {
+  test('shows its code unprompted once it is promoted', async () => {
     const { user, entry, freeSpots } = await createWaitlistEntry();
     await openReservation(user, entry);
     await freeSpots();
 
-    await pullToRefresh();
+    await advanceTime(15_000);
 
     expect(await screen.findByLabelText('QR code for check-in')).toBeOnTheScreen();
   });
