@@ -70,8 +70,8 @@ def test_unusable_query_parameter_is_invalid(worshipper, query):
     assert set(get_field_errors(worshipper.get("/mosques", **query))) == set(query)
 
 
-def encode_cursor(value):
-    return urlsafe_b64encode(json.dumps([value, "0" * 32]).encode()).decode()
+def encode_cursor(*values):
+    return urlsafe_b64encode(json.dumps([*values, "0" * 32]).encode()).decode()
 
 
 @pytest.mark.parametrize(
@@ -80,7 +80,7 @@ def encode_cursor(value):
         ("/mosques", {"cursor": "é"}),
         ("/mosques", {"cursor": encode_cursor("\0")}),
         ("/mosques", {"cursor": encode_cursor("noor"), "lat": 1, "lng": 1}),
-        ("/reservations", {"cursor": encode_cursor(10**18)}),
+        ("/reservations", {"cursor": encode_cursor("2027-01-15", 10**18)}),
     ],
 )
 def test_bad_cursor_is_invalid(worshipper, path, query):
