@@ -22,9 +22,10 @@ export default defineConfig<ContractOptions>({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testIgnore: ['**/contract/**', '**/screenshots/**'] },
+    { name: 'e2e', testIgnore: ['**/benchmarks/**', '**/contract/**', '**/screenshots/**'] },
     { name: 'contract-real', testDir: 'e2e/contract' },
     { name: 'contract-in-memory', testDir: 'e2e/contract', use: { isInMemory: true } },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

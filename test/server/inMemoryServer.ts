@@ -93,6 +93,10 @@ export class InMemoryServer implements TestServer {
     return () => releaseResponses();
   }
 
+  getRequestCount(): number {
+    return this.requestLog.length;
+  }
+
   getRequests<R extends Route>(route: R): RouteRequest<R>[] {
     return this.requestLog
       .filter((entry) => entry.route === route)
