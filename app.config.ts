@@ -15,12 +15,14 @@ const IOS_TEXTS = {
     NSCameraUsageDescription: 'Saff uses the camera to scan check-in codes at the door.',
     NSLocationWhenInUseUsageDescription:
       'Saff uses your location to list nearby mosques and to check you in when you arrive.',
+    NSMotionUsageDescription: 'Saff does not use your motion or fitness activity.',
   },
   ar: {
     CFBundleDisplayName: 'صف',
     NSCameraUsageDescription: 'يستخدم «صف» الكاميرا لمسح رموز تسجيل الحضور عند الباب.',
     NSLocationWhenInUseUsageDescription:
       'يستخدم «صف» موقعك لعرض المساجد القريبة ولتسجيل حضورك عند وصولك.',
+    NSMotionUsageDescription: 'لا يستخدم «صف» بيانات الحركة أو اللياقة.',
   },
 };
 
@@ -141,7 +143,7 @@ export default function createConfig(): ExpoConfig {
       },
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       '@react-native-firebase/app',
       '@react-native-firebase/crashlytics',
       // React Native Firebase 26 links its iOS SDK as dynamic frameworks.
@@ -169,7 +171,8 @@ export default function createConfig(): ExpoConfig {
           locationWhenInUsePermission: IOS_TEXTS.en.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never requested. The library links CoreMotion, so the App Store requires the text.
+          motionUsagePermission: IOS_TEXTS.en.NSMotionUsageDescription,
         },
       ],
       [

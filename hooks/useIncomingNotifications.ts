@@ -6,12 +6,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { invalidateBookingQueries } from '@/lib/cache/invalidation';
 
-const openMyReservations = () => {
-  if (router.canDismiss()) {
-    router.dismissAll();
-  }
-  router.navigate('/reservations');
-};
+/** One navigation action, so that a form with unsaved input can block all of it. */
+const openMyReservations = () =>
+  router.canDismiss() ? router.dismissTo('/reservations') : router.navigate('/reservations');
 
 /** Shows a foreground message as a toast, and opens My Reservations when a message is tapped. */
 export const useIncomingNotifications = (): void => {

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -34,7 +35,7 @@ const loadStartupState = async ({ localStore, secureStore }: Services): Promise<
 /** Loads all that the first frame needs from the device. Returns null until then. */
 export const useStartupState = (): StartupState | null => {
   const services = useServices();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const [state, setState] = useState<StartupState | null>(null);
 
   useEffect(() => {

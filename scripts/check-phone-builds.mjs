@@ -27,6 +27,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
 ];
 // expo-dev-launcher adds this key, with a build phase that removes it from release builds.
 const IOS_DEBUG_PERMISSION = 'NSLocalNetworkUsageDescription';

@@ -4,7 +4,7 @@ import type { CrashReporter } from '@/types/services';
 
 import { redactError } from './redactError';
 
-/** Starts Crashlytics. Every JavaScript error, caught or uncaught, reaches it redacted. */
+/** Starts Crashlytics. Recorded and uncaught JavaScript errors reach it redacted. */
 export const createCrashReporter = (): CrashReporter => {
   // This call installs Crashlytics' global error handler, which would send each message verbatim.
   const crashlytics = getCrashlytics();

@@ -1,0 +1,3 @@
+import { sanitizeLink } from '@/lib/links';
+
+export const redirectSystemPath = ({ path }: { path: string }): string => sanitizeLink(path);
