@@ -1,3 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-export const useDirection = (): 'ltr' | 'rtl' => useTranslation().i18n.dir();
+import type { Direction } from '@/lib/bidi';
+
+export const useDirection = (): Direction => useTranslation().i18n.dir();

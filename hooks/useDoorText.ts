@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession, RosterEntry } from '@/lib/api/schema';
 import type { DoorState } from '@/lib/doorSessions';
-import { joinDetails } from '@/lib/format';
 
 /** The wording that the roster and the scanner share. */
 export const useDoorText = () => {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate, formatSessionTime } = useFormatter();
+  const { formatDate, formatRelativeDate, formatSessionTime, joinDetails } = useFormatter();
 
   return {
     formatEntryName: ({ displayName, isWalkIn }: RosterEntry): string =>

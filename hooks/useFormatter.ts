@@ -6,11 +6,11 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { createFormatter, type Formatter } from '@/lib/format';
 
 export const useFormatter = (): Formatter => {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const { language, is24Hour } = usePreferences();
 
   return useMemo(
-    () => createFormatter(t, languages[language].dateLocale, is24Hour),
-    [t, language, is24Hour],
+    () => createFormatter(i18n, languages[language].dateLocale, is24Hour),
+    [i18n, language, is24Hour],
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Mosque, PrayerSession, Reservation } from '@/lib/api/schema';
-import { formatCheckInCode, joinDetails } from '@/lib/format';
+import { formatCheckInCode } from '@/lib/format';
 
 const useShareParagraphs = () => {
   const { sharing, crashReporter } = useServices();
@@ -16,7 +16,7 @@ const useShareParagraphs = () => {
 
 export const useShareTimes = (mosque: Mosque) => {
   const { t } = useTranslation();
-  const { formatDate, formatHijriDate, formatSessionTime } = useFormatter();
+  const { formatDate, formatHijriDate, formatSessionTime, joinDetails } = useFormatter();
   const shareParagraphs = useShareParagraphs();
 
   return (date: string, sessions: PrayerSession[]): void =>
@@ -37,7 +37,7 @@ export const useShareTimes = (mosque: Mosque) => {
 
 export const useShareReservation = () => {
   const { t } = useTranslation();
-  const { formatDate, formatSessionTime } = useFormatter();
+  const { formatDate, formatSessionTime, joinDetails } = useFormatter();
   const shareParagraphs = useShareParagraphs();
 
   return ({ session, mosque, spots, checkInCode }: Reservation): void =>

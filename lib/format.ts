@@ -3,12 +3,14 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { Locale } from 'date-fns/locale';
 import { parseISO } from 'date-fns/parseISO';
-import type { TFunction } from 'i18next';
+import type { i18n as I18n } from 'i18next';
 
 import type { PrayerSession } from '@/lib/api/schema';
+import { isolateText, markDirection } from '@/lib/bidi';
 import { addDays } from '@/lib/localDate';
 
 type DateStyle = keyof typeof import('@/constants/locales/en/format.json').date;
+type TextPart = string | null | undefined | false;
 type SessionTime = Pick<PrayerSession, 'localTime' | 'startsAt' | 'utcOffsetMinutes' | 'zoneLabel'>;
 
 const MINUTES_PER_HOUR = 60;
@@ -27,7 +29,13 @@ export const getZoneLabel = (session: SessionTime): string | null =>
 export const formatCheckInCode = (code: string): string =>
   `${code.slice(0, CODE_GROUP_LENGTH)} ${code.slice(CODE_GROUP_LENGTH)}`;
 
-export const createFormatter = (t: TFunction, locale: Locale, is24Hour: boolean) => {
+export const createFormatter = (i18n: I18n, locale: Locale, is24Hour: boolean) => {
+  const { t } = i18n;
+  const direction = i18n.dir();
+
+  const joinParts = (parts: TextPart[], separator: string): string =>
+    parts.flatMap((part) => (part ? isolateText(part, direction) : [])).join(separator);
+
   /** Formats an `HH:MM` local time. */
   const formatTime = (localTime: string): string => {
     if (is24Hour) {
@@ -45,9 +53,15 @@ export const createFormatter = (t: TFunction, locale: Locale, is24Hour: boolean)
     formatTime,
     formatDate,
 
+    /** Joins the non-empty parts of a detail line: `Small Heath · 0.4 km`. */
+    joinDetails: (...parts: TextPart[]): string => {
+      const line = joinParts(parts, ' · ');
+      return line && markDirection(line, direction);
+    },
+
     /** Formats the session's start, or another local time of its day, with the zone label. */
     formatSessionTime: (session: SessionTime, localTime = session.localTime): string =>
-      [formatTime(localTime), getZoneLabel(session)].filter(Boolean).join(' '),
+      joinParts([formatTime(localTime), getZoneLabel(session)], ' '),
 
     /** Formats an instant in the device's own time zone, with its date unless that is today. */
     formatDeviceTime: (time: number, now: number): string => {
@@ -97,7 +111,3 @@ export const createFormatter = (t: TFunction, locale: Locale, is24Hour: boolean)
 };
 
 export type Formatter = ReturnType<typeof createFormatter>;
-
-/** Joins the non-empty parts of a detail line: `Small Heath · 0.4 km`. */
-export const joinDetails = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');

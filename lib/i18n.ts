@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import { languages, type LanguageCode } from '@/constants/locales';
+import { isolateText } from '@/lib/bidi';
 
 export const createI18n = (language: LanguageCode): i18n => {
   const instance = createInstance();
@@ -11,8 +12,8 @@ export const createI18n = (language: LanguageCode): i18n => {
     lng: language,
     resources: { [language]: { translation: languages[language].translation } },
     initAsync: false,
-    // React Native renders text, not markup, so there is nothing to escape.
-    interpolation: { escapeValue: false },
+    // React Native renders no markup, so a value only needs protection from reordering.
+    interpolation: { escape: (value) => isolateText(value, instance.dir(language)) },
   });
   return instance;
 };

@@ -8,7 +8,6 @@ import { useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { MosqueListItem } from '@/lib/api/schema';
 import { hasPassed } from '@/lib/clock';
-import { joinDetails } from '@/lib/format';
 import { getMosqueToday } from '@/lib/localDate';
 
 interface MosqueRowProps {
@@ -17,7 +16,7 @@ interface MosqueRowProps {
 
 const NextSessionLine = ({ mosque }: MosqueRowProps) => {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatSessionTime, formatSpotsLeft } = useFormatter();
+  const { formatRelativeDate, formatSessionTime, formatSpotsLeft, joinDetails } = useFormatter();
   const session = mosque.nextSession;
   const today = useClockSelector((now) => getMosqueToday(mosque, now));
   const isOutdated = useClockSelector((now) => session && hasPassed(session.startsAt, now));
@@ -43,7 +42,7 @@ const NextSessionLine = ({ mosque }: MosqueRowProps) => {
 };
 
 export const MosqueRow = ({ mosque }: MosqueRowProps) => {
-  const { formatDistance } = useFormatter();
+  const { formatDistance, joinDetails } = useFormatter();
 
   return (
     <Row

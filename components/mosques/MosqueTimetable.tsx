@@ -24,7 +24,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useShareTimes } from '@/hooks/useSharing';
 import { useTimetable } from '@/hooks/useTimetable';
 import type { Mosque } from '@/lib/api/schema';
-import { getZoneLabel, joinDetails } from '@/lib/format';
+import { getZoneLabel } from '@/lib/format';
 import { BOOKABLE_DAY_COUNT, getMosqueToday, listDates } from '@/lib/localDate';
 import { findNextSession, prayerSkies, selectDaySessions } from '@/lib/timetable';
 
@@ -38,7 +38,7 @@ interface MosqueTimetableProps {
 
 export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
   const { t } = useTranslation();
-  const { formatDate, formatHijriDate } = useFormatter();
+  const { formatDate, formatHijriDate, joinDetails } = useFormatter();
   const clock = useClock();
   const query = useTimetable(mosque.id);
   const refreshControl = useRefreshControl(query.refetch);

@@ -15,7 +15,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useReservationList } from '@/hooks/useReservations';
 import type { Reservation } from '@/lib/api/schema';
 import { getMinutesUntil } from '@/lib/clock';
-import { joinDetails } from '@/lib/format';
 import { findNextReservation } from '@/lib/reservations';
 
 const colors = palettes.dark;
@@ -26,7 +25,7 @@ interface CardContentProps {
 
 const CardContent = ({ reservation: { id, session, mosque, spots } }: CardContentProps) => {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const { formatDuration, joinDetails } = useFormatter();
   const minutesLeft = useClockSelector((now) => getMinutesUntil(session.startsAt, now));
   const prayer = t(`common.prayer.${session.prayer}`);
 

@@ -10,7 +10,6 @@ import { Tile } from '@/components/ui/Tile';
 import { sizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Reservation } from '@/lib/api/schema';
-import { joinDetails } from '@/lib/format';
 
 interface ReservationRowProps {
   reservation: Reservation;
@@ -18,7 +17,7 @@ interface ReservationRowProps {
 
 export const ReservationRow = ({ reservation }: ReservationRowProps) => {
   const { t } = useTranslation();
-  const { formatDate, formatSessionTime } = useFormatter();
+  const { formatDate, formatSessionTime, joinDetails } = useFormatter();
   const { id, session, mosque, spots, status, waitlistPosition } = reservation;
 
   return (

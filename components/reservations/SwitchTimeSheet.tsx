@@ -10,7 +10,6 @@ import { useShowToast } from '@/contexts/ToastContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUpdateReservation } from '@/hooks/useReservationMutations';
 import type { PrayerSession, Reservation } from '@/lib/api/schema';
-import { joinDetails } from '@/lib/format';
 
 interface SwitchTimeSheetProps {
   reservation: Reservation;
@@ -20,7 +19,7 @@ interface SwitchTimeSheetProps {
 
 export const SwitchTimeSheet = ({ reservation, alternatives, onClose }: SwitchTimeSheetProps) => {
   const { t } = useTranslation();
-  const { formatSessionTime, formatSpotsLeft } = useFormatter();
+  const { formatSessionTime, formatSpotsLeft, joinDetails } = useFormatter();
   const showToast = useShowToast();
   const update = useUpdateReservation(reservation.id);
   const fitsParty = (session: PrayerSession) => session.spotsLeft >= reservation.spots;

@@ -4,6 +4,7 @@ import type { ColorName } from '@/constants/colors';
 import { maxFontScale, typographyByDirection, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDirection } from '@/hooks/useDirection';
+import { toParagraph } from '@/lib/bidi';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,6 +17,7 @@ export const AppText = ({
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) => {
   const { colors } = useTheme();
@@ -32,6 +34,8 @@ export const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? toParagraph(children, direction) : children}
+    </Text>
   );
 };

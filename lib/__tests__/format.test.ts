@@ -2,11 +2,11 @@ import { languages } from '@/constants/locales';
 import { TODAY, TOMORROW } from '@/test/api/testData';
 import { buildSession } from '@/test/factories';
 
-import { createFormatter, formatCheckInCode, joinDetails } from '../format';
+import { createFormatter, formatCheckInCode } from '../format';
 import { createI18n } from '../i18n';
 
 const createEnglishFormatter = (is24Hour = false) =>
-  createFormatter(createI18n('en').t, languages.en.dateLocale, is24Hour);
+  createFormatter(createI18n('en'), languages.en.dateLocale, is24Hour);
 
 const formatter = createEnglishFormatter();
 
@@ -74,5 +74,37 @@ test('a check-in code is shown in two groups', () => {
 });
 
 test('joinDetails leaves out empty parts', () => {
-  expect(joinDetails('Aston', '', null, false, '0.4 km')).toBe('Aston · 0.4 km');
+  expect(formatter.joinDetails('Aston', '', null, false, '0.4 km')).toBe('Aston · 0.4 km');
+});
+
+test('joinDetails isolates an Arabic name in an English line', () => {
+  expect(formatter.joinDetails('مسجد النور', '2 spots')).toBe('\u2067مسجد النور\u2069 · 2 spots');
+});
+
+describe('in Arabic', () => {
+  const arabicFormatter = createFormatter(createI18n('ar'), languages.ar.dateLocale, false);
+
+  test('a date has Arabic names and Western digits', () => {
+    expect(arabicFormatter.formatDate(TODAY, 'long')).toBe('الجمعة 15 يناير');
+  });
+
+  test('a Hijri date has the Arabic month name', () => {
+    expect(arabicFormatter.formatHijriDate('2025-03-01', 0)).toBe(
+      '\u20661\u2069 رمضان \u20661446\u2069 هـ',
+    );
+  });
+
+  test('a signed zone label keeps its order', () => {
+    const session = buildSession({ utcOffsetMinutes: 180, zoneLabel: '+03' });
+
+    expect(arabicFormatter.formatSessionTime(session)).toContain('\u2066+03\u2069');
+  });
+
+  test('a detail line that starts with a Latin name is right-to-left', () => {
+    expect(arabicFormatter.joinDetails('Aston', 'مكانان')).toBe('\u200F\u2066Aston\u2069 · مكانان');
+  });
+
+  test('a detail line with no parts is empty', () => {
+    expect(arabicFormatter.joinDetails('', null)).toBe('');
+  });
 });

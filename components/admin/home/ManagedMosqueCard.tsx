@@ -13,7 +13,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ManagedMosque, PrayerSession } from '@/lib/api/schema';
-import { joinDetails } from '@/lib/format';
 
 const BUTTON_MIN_WIDTH = 110;
 
@@ -24,7 +23,7 @@ interface SessionCountProps {
 
 const SessionCount = ({ session, today }: SessionCountProps) => {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatSessionTime } = useFormatter();
+  const { formatRelativeDate, formatSessionTime, joinDetails } = useFormatter();
   const { capacity, spotsLeft } = session;
   const bookedSpots = capacity - spotsLeft;
 
@@ -57,6 +56,7 @@ interface ManagedMosqueCardProps {
 
 export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
   const { id, name, role, status, currentSession } = mosque;
 
   return (

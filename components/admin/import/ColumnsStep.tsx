@@ -17,10 +17,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/theme';
 import { useFormRules } from '@/hooks/useFormRules';
+import { useFormatter } from '@/hooks/useFormatter';
 import { LIMITS } from '@/lib/api/limits';
 import type { TimetablePreview } from '@/lib/api/schema';
 import type { PreviewOptions } from '@/lib/api/timetableImport';
-import { joinDetails } from '@/lib/format';
 
 interface ColumnsStepProps {
   preview: TimetablePreview;
@@ -41,6 +41,7 @@ export const ColumnsStep = ({
   onContinue,
 }: ColumnsStepProps) => {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
   const { createIntegerRules } = useFormRules();
   const formatDateRange = useDateRangeFormatter();
   const dateNames = DATE_FIELD_NAMES.filter((name) => preview[name] !== null);

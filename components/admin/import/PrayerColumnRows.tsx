@@ -10,10 +10,10 @@ import {
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useFormatter } from '@/hooks/useFormatter';
 import { LIMITS } from '@/lib/api/limits';
 import type { TimetableColumn, TimetablePreview } from '@/lib/api/schema';
 import type { PreviewOptions } from '@/lib/api/timetableImport';
-import { joinDetails } from '@/lib/format';
 
 /** The column index that leaves a prayer out. */
 const NO_COLUMN = LIMITS.TimetablePreviewForm.fajrColumn.minimum;
@@ -26,6 +26,7 @@ interface PrayerColumnRowsProps {
 
 export const PrayerColumnRows = ({ preview, options, onChangeOptions }: PrayerColumnRowsProps) => {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
   const [openPrayer, setOpenPrayer] = useState<DailyPrayer | null>(null);
 
   const getColumnIndex = (prayer: DailyPrayer): number =>

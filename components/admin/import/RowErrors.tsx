@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { TimetableRowError } from '@/lib/api/schema';
-import { joinDetails } from '@/lib/format';
 
 const INITIAL_ROW_COUNT = 3;
 const ROWS_PER_PAGE = 20;
@@ -18,6 +18,7 @@ interface RowErrorsProps {
 
 export const RowErrors = ({ rowErrors }: RowErrorsProps) => {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
 
   if (rowErrors.length === 0) {

@@ -15,7 +15,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { joinDetails } from '@/lib/format';
+import { useFormatter } from '@/hooks/useFormatter';
 
 const NOTABLE_OUTCOMES = ['new', 'changed', 'skipped'] as const;
 
@@ -25,6 +25,7 @@ interface WeekPagerProps {
 
 export const WeekPager = ({ weeks }: WeekPagerProps) => {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
   const formatDateRange = useDateRangeFormatter();
   const [weekIndex, setWeekIndex] = useState(() => findInitialWeekIndex(weeks));
   const [isListOpen, setIsListOpen] = useState(false);

@@ -15,7 +15,7 @@ import { useDoorText } from '@/hooks/useDoorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession, RosterEntry } from '@/lib/api/schema';
 import { canStillCheckIn, type DoorState } from '@/lib/doorSessions';
-import { formatCheckInCode, joinDetails } from '@/lib/format';
+import { formatCheckInCode } from '@/lib/format';
 
 /** Below this window width, in units of the text size, the name needs the avatar's room. */
 const MIN_WIDTH_FOR_AVATAR = 350;
@@ -37,7 +37,7 @@ export const RosterRow = memo(function RosterRow({
   onRemove,
 }: RosterRowProps) {
   const { t } = useTranslation();
-  const { formatSessionTime } = useFormatter();
+  const { formatSessionTime, joinDetails } = useFormatter();
   const { formatEntryName } = useDoorText();
   const { width, fontScale } = useWindowDimensions();
 

@@ -10,8 +10,8 @@ import { Icon } from '@/components/ui/Icon';
 import { palettes } from '@/constants/colors';
 import { motion, radii, sizes, spacing } from '@/constants/theme';
 import { ThemeScope } from '@/contexts/ThemeContext';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScanResultText } from '@/hooks/useScanResultText';
-import { joinDetails } from '@/lib/format';
 import type { ScanResult } from '@/lib/scanning';
 
 const ICON_SIZE = 48;
@@ -79,6 +79,7 @@ export const ScanResultCard = ({ result, text, onRetry }: ScanResultCardProps) =
 
 /** An earlier scan, so that its answer is not lost when the next code arrives first. */
 export const ScanResultLine = ({ result: { kind }, text }: ScanResultProps) => {
+  const { joinDetails } = useFormatter();
   const { fill, scheme, icon } = resultAppearances[kind];
 
   return (

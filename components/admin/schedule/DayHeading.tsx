@@ -7,7 +7,6 @@ import { SectionTitle } from '@/components/ui/Section';
 import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { joinDetails } from '@/lib/format';
 
 interface DayHeadingProps {
   date: string;
@@ -20,7 +19,7 @@ interface DayHeadingProps {
 export const DayHeading = ({ date, isToday, isEmpty, onAdd }: DayHeadingProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate } = useFormatter();
+  const { formatDate, joinDetails } = useFormatter();
   const dateText = formatDate(date, 'long');
 
   return (

@@ -13,7 +13,6 @@ import { useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
 import { hasPassed } from '@/lib/clock';
-import { joinDetails } from '@/lib/format';
 import { isScheduled, type SessionUsage } from '@/lib/schedule';
 
 export type SessionAction = 'edit' | 'cancel' | 'delete';
@@ -33,7 +32,7 @@ export const SessionOverview = ({
   onAction,
 }: SessionOverviewProps) => {
   const { t } = useTranslation();
-  const { formatDate, formatSessionTime } = useFormatter();
+  const { formatDate, formatSessionTime, joinDetails } = useFormatter();
   const hasEnded = useClockSelector((now) => hasPassed(session.checkInClosesAt, now));
   const isChangeable = isScheduled(session) && !hasEnded;
   const { bookedSpots, waitlistedSpots, hasReservations } = usage;

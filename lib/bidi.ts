@@ -1,0 +1,45 @@
+export type Direction = 'ltr' | 'rtl';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+const RTL_CHARACTER_PATTERN = /[\u0590-\u08FF\u200F]/;
+const LATIN_LETTER_PATTERN = /[A-Za-z]/;
+const LATIN_LETTER_OR_DIGIT_PATTERN = /[A-Za-z0-9]/;
+
+const wrapInIsolate = (text: string, direction: Direction): string =>
+  (direction === 'rtl' ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE) +
+  text +
+  POP_DIRECTIONAL_ISOLATE;
+
+/**
+ * Keeps the order of `text` inside a line of `lineDirection`. Text with no character of the
+ * opposite direction is returned unchanged, and text that mixes both follows the line.
+ */
+export const isolateText = (text: string, lineDirection: Direction): string => {
+  const hasRtlCharacter = RTL_CHARACTER_PATTERN.test(text);
+  if (lineDirection === 'rtl') {
+    return LATIN_LETTER_OR_DIGIT_PATTERN.test(text)
+      ? wrapInIsolate(text, hasRtlCharacter ? 'rtl' : 'ltr')
+      : text;
+  }
+  return hasRtlCharacter
+    ? wrapInIsolate(text, LATIN_LETTER_PATTERN.test(text) ? 'ltr' : 'rtl')
+    : text;
+};
+
+/**
+ * Android ignores `writingDirection`. Like the apps that receive shared text, it takes a line's
+ * direction from the first letter outside an isolate, and defaults to left-to-right.
+ */
+export const markDirection = (line: string, direction: Direction): string =>
+  direction === 'rtl' ? RIGHT_TO_LEFT_MARK + line : line;
+
+/** Prepares `text`, which can be a translation or a user's own, for display on its own. */
+export const toParagraph = (text: string, direction: Direction): string => {
+  const isolatedText = isolateText(text, direction);
+  const isRtlParagraph = direction === 'rtl' && RTL_CHARACTER_PATTERN.test(text.charAt(0));
+  return isolatedText === text || isRtlParagraph ? text : markDirection(isolatedText, direction);
+};
