@@ -37,9 +37,15 @@ export const isolateText = (text: string, lineDirection: Direction): string => {
 export const markDirection = (line: string, direction: Direction): string =>
   direction === 'rtl' ? RIGHT_TO_LEFT_MARK + line : line;
 
-/** Prepares `text`, which can be a translation or a user's own, for display on its own. */
-export const toParagraph = (text: string, direction: Direction): string => {
+const isolateParagraph = (text: string, direction: Direction): string => {
   const isolatedText = isolateText(text, direction);
   const isRtlParagraph = direction === 'rtl' && RTL_CHARACTER_PATTERN.test(text.charAt(0));
   return isolatedText === text || isRtlParagraph ? text : markDirection(isolatedText, direction);
 };
+
+/** Prepares a translation or a user's own text for display. A line break ends an isolate. */
+export const isolateParagraphs = (text: string, direction: Direction): string =>
+  text
+    .split('\n')
+    .map((paragraph) => isolateParagraph(paragraph, direction))
+    .join('\n');

@@ -86,7 +86,7 @@ def test_code_is_accepted_as_people_enter_it(world, rewrite):
 def test_email_and_account_use_the_requested_language(world):
     user = sign_in(world, language="ar")["user"]
 
-    assert world.emails[0]["subject"] == "رمز الدخول إلى صف"
+    assert world.emails[0]["subject"] == "رمز الدخول إلى «صف»"
     assert user["language"] == "ar"
 
 

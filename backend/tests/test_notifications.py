@@ -140,7 +140,9 @@ class TestSessionCancellation:
         world.run_jobs()
 
         (email,) = [email for email in world.emails if email["to"] == worshipper.email]
-        assert "أُلغيت صلاة الجمعة في Masjid an-Noor يوم الجمعة 15 يناير" in email["body"]
+        assert (
+            "أُلغيت صلاة الجمعة في \u2068Masjid an-Noor\u2069 يوم الجمعة 15 يناير" in email["body"]
+        )
 
     def test_is_emailed_without_a_push_relay(self, world):
         world.run_jobs(push_sender=None)

@@ -4,7 +4,7 @@ import type { ColorName } from '@/constants/colors';
 import { maxFontScale, typographyByDirection, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDirection } from '@/hooks/useDirection';
-import { toParagraph } from '@/lib/bidi';
+import { isolateParagraphs } from '@/lib/bidi';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -35,7 +35,7 @@ export const AppText = ({
       ]}
       {...textProps}
     >
-      {typeof children === 'string' ? toParagraph(children, direction) : children}
+      {typeof children === 'string' ? isolateParagraphs(children, direction) : children}
     </Text>
   );
 };

@@ -1,4 +1,4 @@
-import { isolateText, toParagraph } from '../bidi';
+import { isolateText, isolateParagraphs } from '../bidi';
 import { createI18n } from '../i18n';
 
 test.each(['13:30', 'K7M4 PX29', '16/120', '52.48, -1.89', '-1', '7aj@example.com', '12 High St.'])(
@@ -20,11 +20,17 @@ test.each([
 });
 
 test('an Arabic paragraph that starts with a Latin name is marked as right-to-left', () => {
-  expect(toParagraph('Aston مُدرج', 'rtl')).toBe('\u200F\u2067Aston مُدرج\u2069');
+  expect(isolateParagraphs('Aston مُدرج', 'rtl')).toBe('\u200F\u2067Aston مُدرج\u2069');
 });
 
 test('a Latin address keeps its order in a right-to-left paragraph', () => {
-  expect(toParagraph('12 High St.', 'rtl')).toBe('\u200F\u206612 High St.\u2069');
+  expect(isolateParagraphs('12 High St.', 'rtl')).toBe('\u200F\u206612 High St.\u2069');
+});
+
+test('each paragraph is isolated on its own', () => {
+  expect(isolateParagraphs('صفية\n7aj@example.com', 'rtl')).toBe(
+    'صفية\n\u200F\u20667aj@example.com\u2069',
+  );
 });
 
 test('a translation isolates its values', () => {

@@ -52,9 +52,9 @@ test.each([
 });
 
 test.each([
-  [59, '59 min'],
-  [60, '1 h'],
-  [90, '1 h 30 min'],
+  [59, '59\u00a0min'],
+  [60, '1\u00a0h'],
+  [90, '1\u00a0h\u00a030\u00a0min'],
   [24 * 60, '1 day'],
   [72 * 60, '3 days'],
 ])('%d minutes is "%s"', (minutes, expected) => {

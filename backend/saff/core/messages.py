@@ -1,16 +1,21 @@
 """Renders e-mails and push messages from the catalogs in `locales/`."""
 
 import tomllib
+import unicodedata
 from functools import cache
 from pathlib import Path
 from typing import Any, NamedTuple
 
+from babel import Locale
 from babel.dates import format_date, format_time
 
 from saff.core.enums import Language, NotificationKind
 from saff.core.records import MosqueRecord, SessionRecord
 
 CATALOG_DIRECTORY = Path(__file__).parent / "locales"
+FIRST_STRONG_ISOLATE = "\u2068"
+POP_DIRECTIONAL_ISOLATE = "\u2069"
+OPPOSITE_BIDI_CLASSES = {"ltr": {"R", "AL"}, "rtl": {"L"}}
 
 
 class Message(NamedTuple):
@@ -21,6 +26,14 @@ class Message(NamedTuple):
 @cache
 def load_catalog(language: Language) -> dict[str, Any]:
     return tomllib.loads((CATALOG_DIRECTORY / f"{language}.toml").read_text(encoding="utf-8"))
+
+
+def isolate_name(language: Language, name: str) -> str:
+    """Keeps a `name` of the opposite direction from reordering the sentence around it."""
+    opposite_classes = OPPOSITE_BIDI_CLASSES[Locale(language.value).text_direction]
+    if opposite_classes.isdisjoint(map(unicodedata.bidirectional, name)):
+        return name
+    return f"{FIRST_STRONG_ISOLATE}{name}{POP_DIRECTIONAL_ISOLATE}"
 
 
 def render_message(language: Language, key: str, **values: object) -> Message:
@@ -39,7 +52,7 @@ def render_session_notice(
     return render_message(
         language,
         kind,
-        mosque=session.mosque.name,
+        mosque=isolate_name(language, session.mosque.name),
         prayer=catalog["prayers"][session.prayer],
         date=format_date(session.date, catalog["date_pattern"], locale=language.value),
         time=format_time(session.local_time, catalog["time_pattern"], locale=language.value),
@@ -49,4 +62,5 @@ def render_session_notice(
 def render_mosque_decision(
     language: Language, kind: NotificationKind, mosque: MosqueRecord
 ) -> Message:
-    return render_message(language, kind, mosque=mosque.name, reason=mosque.rejection_reason)
+    name = isolate_name(language, mosque.name)
+    return render_message(language, kind, mosque=name, reason=mosque.rejection_reason)
