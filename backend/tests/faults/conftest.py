@@ -4,15 +4,32 @@ from datetime import UTC, datetime, timedelta
 from functools import partial
 
 import pytest
+from sqlalchemy import text
 
 from tests.faults.processes import run_server
 from tests.support.tcp_servers import serve_smtp
+from tests.support.waiting import wait_until
+
+COUNT_OTHER_TRANSACTIONS = text(
+    """
+    SELECT count(xact_start) FROM pg_stat_activity
+    WHERE datname = current_database() AND backend_type = 'client backend'
+        AND pid <> pg_backend_pid()
+    """
+)
+
+
+def count_other_transactions(engine):
+    with engine.begin() as connection:
+        return connection.scalar(COUNT_OTHER_TRANSACTIONS)
 
 
 @pytest.fixture
 def world(world):
     world.set_time(datetime.now(UTC).isoformat())
-    return world
+    yield world
+    # A killed process's statement runs to its end, with locks that the next test's setup needs.
+    wait_until(lambda: count_other_transactions(world.engine) == 0)
 
 
 @pytest.fixture
