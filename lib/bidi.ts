@@ -8,6 +8,7 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 const RTL_CHARACTER_PATTERN = /[\u0590-\u08FF\u200F]/;
 const LATIN_LETTER_PATTERN = /[A-Za-z]/;
 const LATIN_LETTER_OR_DIGIT_PATTERN = /[A-Za-z0-9]/;
+const UNSIGNED_INTEGER_PATTERN = /^\d+$/;
 
 const wrapInIsolate = (text: string, direction: Direction): string =>
   (direction === 'rtl' ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE) +
@@ -15,13 +16,13 @@ const wrapInIsolate = (text: string, direction: Direction): string =>
   POP_DIRECTIONAL_ISOLATE;
 
 /**
- * Keeps the order of `text` inside a line of `lineDirection`. Text with no character of the
- * opposite direction is returned unchanged, and text that mixes both follows the line.
+ * Keeps the order of `text` inside a line of `lineDirection`. Text that the line cannot
+ * reorder is returned unchanged, and text that mixes both directions follows the line.
  */
 export const isolateText = (text: string, lineDirection: Direction): string => {
   const hasRtlCharacter = RTL_CHARACTER_PATTERN.test(text);
   if (lineDirection === 'rtl') {
-    return LATIN_LETTER_OR_DIGIT_PATTERN.test(text)
+    return LATIN_LETTER_OR_DIGIT_PATTERN.test(text) && !UNSIGNED_INTEGER_PATTERN.test(text)
       ? wrapInIsolate(text, hasRtlCharacter ? 'rtl' : 'ltr')
       : text;
   }

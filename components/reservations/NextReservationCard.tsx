@@ -11,6 +11,7 @@ import { palettes } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { ThemeScope } from '@/contexts/ThemeContext';
+import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReservationList } from '@/hooks/useReservations';
 import type { Reservation } from '@/lib/api/schema';
@@ -26,6 +27,8 @@ interface CardContentProps {
 const CardContent = ({ reservation: { id, session, mosque, spots } }: CardContentProps) => {
   const { t } = useTranslation();
   const { formatDuration, joinDetails } = useFormatter();
+  // A gradient's coordinates are not mirrored with the layout.
+  const startX = useDirection() === 'rtl' ? 1 : 0;
   const minutesLeft = useClockSelector((now) => getMinutesUntil(session.startsAt, now));
   const prayer = t(`common.prayer.${session.prayer}`);
 
@@ -38,8 +41,8 @@ const CardContent = ({ reservation: { id, session, mosque, spots } }: CardConten
       <Lattice />
       <LinearGradient
         colors={[colors.background, `${colors.background}00`]}
-        start={{ x: 0, y: 1 }}
-        end={{ x: 1, y: 0 }}
+        start={{ x: startX, y: 1 }}
+        end={{ x: 1 - startX, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.content}>

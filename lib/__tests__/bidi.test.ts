@@ -15,6 +15,7 @@ test('an Arabic name is right-to-left inside a left-to-right line', () => {
 test.each([
   ['Masjid an-Noor, 13:30', 'ltr'],
   ['مسجد النور', 'rtl'],
+  ['120', 'rtl'],
 ] as const)('"%s" is unchanged inside a line of direction %s', (text, direction) => {
   expect(isolateText(text, direction)).toBe(text);
 });
