@@ -81,6 +81,17 @@ def test_promotion_keeps_parties_whole_in_joining_order(world, holder, held, ses
     assert positions == [1, None, 2, None]
 
 
+def test_promotion_reaches_a_small_party_behind_many_large_ones(world, holder, held, session):
+    for _ in range(6):
+        world.sign_in().join_waitlist(session, 3)
+    last_user = world.sign_in()
+    last_entry = last_user.join_waitlist(session, 1)
+
+    holder.cancel(held)
+
+    assert last_user.reload(last_entry)["status"] == "reserved"
+
+
 @pytest.mark.usefixtures("entry")
 def test_promoted_user_gets_a_push_and_an_email(world, holder, held, worshipper):
     worshipper.patch("/me", {"pushToken": "ios:1", "remindersOn": False})

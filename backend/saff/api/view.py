@@ -70,7 +70,7 @@ class View:
             if model := self.annotations.get("form"):
                 inputs["form"] = model.model_validate(drop_empty(request.form.to_dict()))
             if model := self.annotations.get("headers"):
-                inputs["headers"] = model.model_validate(dict(request.headers))
+                inputs["headers"] = model.model_validate(read_headers(model))
         except ValidationError as error:
             raise convert_validation_error(error) from error
         if "file" in self.annotations:
@@ -93,6 +93,11 @@ def read_body() -> bytes:
     if request.content_length is None and len(body) == request.max_content_length:
         raise RequestEntityTooLarge
     return body
+
+
+def read_headers(model: type[BaseModel]) -> dict[str, str]:
+    names = (field.alias for field in model.model_fields.values())
+    return {name: request.headers[name] for name in names if name and name in request.headers}
 
 
 def drop_empty(parameters: dict[str, str]) -> dict[str, str]:

@@ -79,7 +79,7 @@ def list_entries(
         last_key = decode_cursor(cursor, NAME_CURSOR)
         condition &= tuple_(Reservation.sort_name, Reservation.id) > last_key
     statement = LIST_ENTRIES.where(condition).limit(PAGE_SIZE + 1)
-    rows = connection.execute(statement, {"session_id": session.id})
+    rows = connection.execute(statement, {"session_id": session.id}).all()
     entries = [ReservationRecord(*(*row, session)) for row in rows]
     return build_page(
         entries, PAGE_SIZE, lambda entry: (build_sort_name(entry.display_name), entry.id)

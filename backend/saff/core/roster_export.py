@@ -33,7 +33,7 @@ def export_roster(connection: Connection, session: SessionRecord, language: Lang
     # Quoting every cell keeps a semicolon inside one from starting a new cell in other locales.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
     writer.writerow(labels["columns"])
-    rows = connection.execute(LIST_CSV_ROWS, {"session_id": session.id})
+    rows = connection.execute(LIST_CSV_ROWS, {"session_id": session.id}).all()
     for name, is_walk_in, spots, status, code, note, checked_in_at in rows:
         writer.writerow(
             (

@@ -92,7 +92,8 @@ def list_sessions(
     connection: Connection, mosque: MosqueRecord, first_date: dt.date, last_date: dt.date
 ) -> list[SessionRecord]:
     parameters = {"mosque_id": mosque.id, "first_date": first_date, "last_date": last_date}
-    return [SessionRecord(*(*row, mosque)) for row in connection.execute(LIST_SESSIONS, parameters)]
+    rows = connection.execute(LIST_SESSIONS, parameters).all()
+    return [SessionRecord(*(*row, mosque)) for row in rows]
 
 
 def get_timetable(
@@ -118,7 +119,7 @@ def get_timetable(
     index = len(SESSION_COLUMNS)
     return [
         TimetableRecord(*(*row[:index], mosque, row[index] and GroupReservation(*row[index:])))
-        for row in connection.execute(GET_TIMETABLE, parameters)
+        for row in connection.execute(GET_TIMETABLE, parameters).all()
     ]
 
 
@@ -129,7 +130,7 @@ def find_first_sessions(
     mosque_by_id = {mosque.id: mosque for mosque in mosques}
     rows = connection.execute(
         FIND_FIRST_SESSIONS, {"mosque_ids": list(mosque_by_id), "after": after}
-    )
+    ).all()
     return {
         mosque_id: SessionRecord(*(*values, mosque_by_id[mosque_id])) for mosque_id, *values in rows
     }
