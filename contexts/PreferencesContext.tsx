@@ -3,7 +3,12 @@ import { createContext, useEffect, useMemo, useState, type ReactNode } from 'rea
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
-import { DEFAULT_LANGUAGE, isLanguageCode, type LanguageCode } from '@/constants/locales';
+import {
+  DEFAULT_LANGUAGE,
+  isLanguageCode,
+  languages,
+  type LanguageCode,
+} from '@/constants/locales';
 import { useServices } from '@/contexts/ServicesContext';
 import { ThemeScope } from '@/contexts/ThemeContext';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
@@ -41,7 +46,7 @@ export const PreferencesProvider = ({ initialPreferences, children }: Preference
   const i18n = useMemo(() => createI18n(language), [language]);
 
   useEffect(() => display.setColorScheme(preferences.theme), [display, preferences.theme]);
-  useEffect(() => display.setLayoutDirection(i18n.dir()), [display, i18n]);
+  useEffect(() => display.setLayoutDirection(languages[language].direction), [display, language]);
 
   const value = useMemo(() => {
     const updatePreferences = (changes: Partial<Preferences>) => {

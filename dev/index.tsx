@@ -46,12 +46,15 @@ const services = createFakeServices(device, {
   },
 });
 
+// One element for every render, because a re-render of ExpoRoot resets the navigation state.
+const appElement = <AppRoot services={services} />;
+
 const Preview = () => {
   const dir = useSyncExternalStore(displayChanges.subscribe, () => device.records.layoutDirection);
   // `dir` is a react-native-web prop that React Native's types omit.
   return (
     <View style={{ flex: 1 }} {...{ dir }}>
-      <AppRoot services={services} />
+      {appElement}
     </View>
   );
 };

@@ -1,10 +1,10 @@
 import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { Locale } from 'date-fns/locale';
 import { parseISO } from 'date-fns/parseISO';
-import type { i18n as I18n } from 'i18next';
+import type { TFunction } from 'i18next';
 
+import { languages, type LanguageCode } from '@/constants/locales';
 import type { PrayerSession } from '@/lib/api/schema';
 import { isolateText, markDirection } from '@/lib/bidi';
 import { addDays } from '@/lib/localDate';
@@ -29,9 +29,8 @@ export const getZoneLabel = (session: SessionTime): string | null =>
 export const formatCheckInCode = (code: string): string =>
   `${code.slice(0, CODE_GROUP_LENGTH)} ${code.slice(CODE_GROUP_LENGTH)}`;
 
-export const createFormatter = (i18n: I18n, locale: Locale, is24Hour: boolean) => {
-  const { t } = i18n;
-  const direction = i18n.dir();
+export const createFormatter = (t: TFunction, language: LanguageCode, is24Hour: boolean) => {
+  const { dateLocale: locale, direction } = languages[language];
 
   const joinParts = (parts: TextPart[], separator: string): string =>
     parts.flatMap((part) => (part ? isolateText(part, direction) : [])).join(separator);

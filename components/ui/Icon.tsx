@@ -8,7 +8,7 @@ import { useDirection } from '@/hooks/useDirection';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const DIRECTIONAL_NAME_PATTERN = /back|forward|log-out|log-in|undo/;
+const DIRECTIONAL_NAME_PATTERN = /back|forward|log-out|log-in|undo|help/;
 
 interface IconProps {
   name: IconName;

@@ -1,4 +1,3 @@
-import { languages } from '@/constants/locales';
 import { TODAY, TOMORROW } from '@/test/api/testData';
 import { buildSession } from '@/test/factories';
 
@@ -6,7 +5,7 @@ import { createFormatter, formatCheckInCode } from '../format';
 import { createI18n } from '../i18n';
 
 const createEnglishFormatter = (is24Hour = false) =>
-  createFormatter(createI18n('en'), languages.en.dateLocale, is24Hour);
+  createFormatter(createI18n('en').t, 'en', is24Hour);
 
 const formatter = createEnglishFormatter();
 
@@ -82,7 +81,7 @@ test('joinDetails isolates an Arabic name in an English line', () => {
 });
 
 describe('in Arabic', () => {
-  const arabicFormatter = createFormatter(createI18n('ar'), languages.ar.dateLocale, false);
+  const arabicFormatter = createFormatter(createI18n('ar').t, 'ar', false);
 
   test('a date has Arabic names and Western digits', () => {
     expect(arabicFormatter.formatDate(TODAY, 'long')).toBe('الجمعة 15 يناير');
