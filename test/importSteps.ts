@@ -32,6 +32,7 @@ const buildPreview = (fields: Partial<TimetablePreview> = {}): TimetablePreview 
   month: null,
   dateOrder: null,
   hasWeekdayMismatch: false,
+  middayOverlapCount: 0,
   ...fields,
 });
 

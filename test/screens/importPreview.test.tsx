@@ -77,6 +77,20 @@ describe('preview step', () => {
     ]);
   });
 
+  it('sends a new Jumu’ah as an additional time', async () => {
+    await openPreviewStep({ sessions: [buildSession({ prayer: 'jumuah' })] });
+
+    await pressButton('Import 1 prayer time');
+
+    expect(server.getRequests(IMPORT_ROUTE)[0]?.body.sessions[0]?.isAdditional).toBe(true);
+  });
+
+  it('warns of Fridays that would have both Dhuhr and Jumu’ah', async () => {
+    await openPreviewStep({ middayOverlapCount: 2 });
+
+    expect(await screen.findByText(/^2 Fridays would have both/)).toBeOnTheScreen();
+  });
+
   it('shows the result of the import', async () => {
     await openPreviewStep();
 

@@ -46,9 +46,11 @@ def preview_timetable(
     """Reads a CSV, XLSX or XLS file and reports what importing it would do. Saves nothing."""
     timetable = read_timetable(file.read(), build_read_options(form))
     mosque = queries.get_mosque(context.connection, mosque_id)
-    plan = applying.preview_import(context.connection, mosque, timetable.prayer_times, context.now)
+    preview = applying.preview_import(
+        context.connection, mosque, timetable.prayer_times, context.now
+    )
     return TimetablePreview(
-        sessions=[build_preview_session(entry) for entry in plan],
+        sessions=[build_preview_session(entry) for entry in preview.plan],
         row_errors=[TimetableRowError.model_validate(error) for error in timetable.row_errors],
         columns=[TimetableColumn.model_validate(column) for column in timetable.time_columns],
         prayer_columns=[
@@ -64,6 +66,7 @@ def preview_timetable(
         month=timetable.assumed_dates.month,
         date_order=timetable.assumed_dates.order,
         has_weekday_mismatch=timetable.has_weekday_mismatch,
+        midday_overlap_count=preview.midday_overlap_count,
     )
 
 
@@ -77,15 +80,15 @@ def preview_timetable(
 def import_timetable(
     context: RequestContext, mosque_id: UUID, body: TimetableImportRequest
 ) -> TimetableImportResult:
-    """Applies sessions in one transaction, by the rules of the preview.
-
-    Send every previewed session: a lone second Jumu'ah time would move the existing first one.
-    """
-    capacities = {
-        PrayerTime(session.date, session.prayer, session.local_time): session.capacity
-        for session in body.sessions
+    """Applies sessions in one transaction, by the rules of the preview."""
+    entries = {PrayerTime(s.date, s.prayer, s.local_time): s for s in body.sessions}
+    capacities = {prayer_time: entry.capacity for prayer_time, entry in entries.items()}
+    additional_times = {
+        prayer_time for prayer_time, entry in entries.items() if entry.is_additional
     }
-    counts = applying.apply_import(context.connection, mosque_id, capacities, context.now)
+    counts = applying.apply_import(
+        context.connection, mosque_id, capacities, additional_times, context.now
+    )
     return TimetableImportResult(
         created_count=counts[ImportOutcome.NEW],
         changed_count=counts[ImportOutcome.CHANGED],

@@ -26,6 +26,7 @@ EXPECTED_DATES = ["2026-03-02", "2026-03-03"]
         ("02.03.2026", "03.03.2026"),
         ("20260302", "20260303"),
         ("46083", "46084"),
+        ("2 Mar-26", "3 Mar-26"),
         ("2-Mar-26", "3-Mar-26"),
         ("Monday, March 2nd, 2026", "Tuesday, March 3rd, 2026"),
         ("2 März 2026", "3 März 2026"),
@@ -120,6 +121,46 @@ def test_year_advances_after_december():
     timetable = read_text(build_csv("31 Dec", "1 Jan"), year=2026)
 
     assert list_dates(timetable) == ["2026-12-31", "2027-01-01"]
+
+
+def test_year_goes_back_in_descending_dates():
+    timetable = read_text(build_csv("2 Jan", "1 Jan", "31 Dec"), year=2027)
+
+    assert list_dates(timetable)[-1] == "2026-12-31"
+
+
+def test_december_row_below_a_january_title_is_in_the_year_before():
+    timetable = read_text(f"January 2027\n{build_csv('31 Dec', '1 Jan')}")
+
+    assert list_dates(timetable) == ["2026-12-31", "2027-01-01"]
+
+
+def test_asks_for_the_month_when_days_precede_the_titled_month():
+    with pytest.raises(MissingOptionsError):
+        read_text(f"March 2026\n{build_csv(27, 28, *range(1, 32))}")
+
+
+def test_later_heading_names_the_year():
+    timetable = read_text(f"March 2026\n{build_csv(1)}\nMarch 2027\n{build_csv(1)}")
+
+    assert list_dates(timetable) == ["2026-03-01", "2027-03-01"]
+
+
+@pytest.mark.parametrize("title", ["2026-03-01", "Mar 26"])
+def test_reads_the_month_of_a_title_in_date_form(title):
+    assert list_dates(read_text(f"{title}\n{build_csv(2, 3)}", year=2026)) == EXPECTED_DATES
+
+
+def test_prefers_the_column_headed_by_months_to_the_ramadan_day():
+    timetable = read_text("Ramadan\nDay,Mar/Apr,Fajr\n1,2,5:30\n2,3,5:30", year=2026, month=3)
+
+    assert list_dates(timetable) == EXPECTED_DATES
+
+
+def test_reports_a_date_that_breaks_the_sequence():
+    timetable = read_text(build_csv("2026-03-02", "2027-03-03", "2026-03-04"))
+
+    assert list_errors(timetable) == [(3, "UNEXPECTED_DATE", None)]
 
 
 def test_restores_dates_whose_day_and_month_excel_swapped():

@@ -21,6 +21,7 @@ GROUPED_ROW = "2026-03-02,5:05,12:15,3:40,5:30,1:00,4:15"
         "Fajar,Zohr,Asar,Magrib,Esha",
         "Subuh,Dzuhur,Ashar,Maghrib,Isya'",
         "Sobh,Dhohr,'Asr,Maghreb,Icha",
+        "Morgengebet,Mittagsgebet,Nachmittagsgebet,Abendgebet,Nachtgebet",
         "İmsak,Öğle,İkindi,Akşam,Yatsı",
         "الفَجْر,الظهر,العصر,المغرب,العشاء",
         "فجر,ظہر,عصر,مغرب,عشاء",
@@ -46,6 +47,9 @@ def test_recognizes_prayer_spellings(names):
         ("Date,Fajr,Duhur,Asr,J-Fajr,J-Duhur,J-Asr", GROUPED_ROW),
         ("Date,Fajr,Zohr,Asr,Fajr Jama’at,Zohar Jama’at,Asr Jama’at", GROUPED_ROW),
         (",Beginning times,,,Jamaat times\nDate,Fajr,Zuhr,Asr,Fajr,Zuhr,Asr", GROUPED_ROW),
+        (",,Beginning,,,Jamaat\nDate,Fajr,Zuhr,Asr,Fajr,Zuhr,Asr", GROUPED_ROW),
+        ("Date,Fajr,Zuhr,Asr,Fajr,Zuhr,Asr", GROUPED_ROW),
+        ("Iqamah,Asr,Iqamah,Zuhr,Iqamah,Fajr,Date", ",".join(reversed(PAIRED_ROW.split(",")))),
         (",Beginning times,,,Salah times\nDate,Fajr,Zuhr,Asr,Fajr,Zuhr,Asr", GROUPED_ROW),
     ],
 )
@@ -57,6 +61,12 @@ def test_iqamah_column_after_sunrise_belongs_to_fajr():
     timetable = read_text("Date,Fajr,Sunrise,Iqamah\n2026-03-02,5:05,6:45,5:30")
 
     assert list_times(timetable) == ["05:30"]
+
+
+def test_iqamah_column_after_taraweeh_does_not_belong_to_isha():
+    timetable = read_text("Date,Isha,Taraweeh,Iqamah\n2026-03-02,7:45,8:00,8:15")
+
+    assert list_times(timetable) == ["19:45"]
 
 
 def test_marks_columns_that_are_not_congregation_times():

@@ -85,6 +85,12 @@ def test_second_time_is_added_beside_an_equal_session(import_times, session):
     assert import_times("12:30", "13:30") == {"createdCount": 1, "unchangedCount": 1}
 
 
+def test_additional_time_does_not_move_the_only_session(import_times, list_schedule, session):
+    import_times("14:30", isAdditional=True)
+
+    assert list_schedule() == [("13:30", 10), ("14:30", 200)]
+
+
 def test_single_session_moves_to_the_nearer_of_two_times(import_times, list_schedule, session):
     import_times("12:15", "13:45")
 

@@ -123,6 +123,18 @@ def test_applies_jumuah_times(preview):
     ]
 
 
+@pytest.mark.parametrize(
+    ("scheduled_prayer", "header", "expected_count"),
+    [("dhuhr", "Jumuah", 1), ("jumuah", "Dhuhr", 1), ("dhuhr", "Dhuhr", 0)],
+)
+def test_counts_fridays_with_both_dhuhr_and_jumuah(
+    world, mosque, preview, scheduled_prayer, header, expected_count
+):
+    world.create_session(mosque, prayer=scheduled_prayer)
+
+    assert preview(f"Date,{header}\n2027-01-15,1:00")["middayOverlapCount"] == expected_count
+
+
 def test_reports_row_errors(preview):
     row_errors = preview(build_csv("2027-02-28", "2027-02-29"))["rowErrors"]
 

@@ -6,7 +6,7 @@ from pathlib import Path
 import pytest
 
 from saff.core.timetable_import.errors import TimetableFileError
-from saff.core.timetable_import.sheets import MAX_DATA_ROWS, MAX_UNPACKED_BYTES
+from saff.core.timetable_import.sheets import MAX_COLUMNS, MAX_DATA_ROWS, MAX_UNPACKED_BYTES
 from tests.timetable_import.helpers import (
     EXPECTED_TIMES,
     HEADER,
@@ -102,6 +102,29 @@ def test_rejects_more_rows(day_count):
     assert read_file_error(build_days(day_count).encode()) == "TOO_MANY_ROWS"
 
 
+def test_rejects_ranges_that_cover_more_days():
+    ranges = [f"{year}-01-01 to {year}-12-31" for year in range(2026, 2032)]
+
+    assert read_file_error(build_csv(*ranges).encode()) == "TOO_MANY_ROWS"
+
+
+def test_rejects_a_cell_beyond_the_last_column():
+    assert read_file_error(f"{CLEAN_CSV}{',' * MAX_COLUMNS}5:30".encode()) == "TOO_MANY_COLUMNS"
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_code"),
+    [
+        (b"%PDF-1.7\nFajr Dhuhr Asr", "PDF_FILE"),
+        (b"\xff\xd8\xff\xe0\x00\x10JFIF", "IMAGE_FILE"),
+        (b"\x00\x00\x00\x18ftypheic", "IMAGE_FILE"),
+        (b"\xd0\xcf\x11\xe0" + "EncryptedPackage".encode("utf-16-le"), "ENCRYPTED_WORKBOOK"),
+    ],
+)
+def test_names_an_unsupported_format(content, expected_code):
+    assert read_file_error(content) == expected_code
+
+
 def test_rejects_a_workbook_that_unpacks_beyond_the_limit():
     buffer = io.BytesIO()
     with zipfile.ZipFile(buffer, "w", zipfile.ZIP_DEFLATED) as archive:
@@ -124,12 +147,14 @@ def test_rejects_a_damaged_or_binary_file(content):
         ("Name,Amount\nAisha,10", "NO_PRAYER_COLUMNS"),
         (HEADER, "NO_TIMES"),
         ("Fajr,Sunrise,Dhuhr\n5.30,7.05,1.00\n5.30,7.06,1.00", "NO_DATE_COLUMN"),
-        (build_csv("1-10", "11-20", "21-31"), "NO_DATE_COLUMN"),
-        (build_csv("1-10 March", "11-20 March"), "NO_DATE_COLUMN"),
         (build_csv("1 Ramadan", "2 Ramadan"), "HIJRI_DATES_ONLY"),
         (build_csv("01/09/1447", "02/09/1447"), "HIJRI_DATES_ONLY"),
         (build_csv(1, 2).replace("Date", "Ramadan"), "HIJRI_DATES_ONLY"),
         (f"Ramadan 1447\n{build_csv(1, 2)}", "HIJRI_DATES_ONLY"),
+        (
+            f"Ramadan, February 2027\n{build_csv(*range(1, 31))}".replace("Date", "Day"),
+            "HIJRI_DATES_ONLY",
+        ),
         ("Month,Day,Fajr\nShawwal,1,5:30\nShawwal,2,5:30", "HIJRI_DATES_ONLY"),
     ],
 )

@@ -46,6 +46,7 @@ def test_infers_the_hour_from_the_prayer(prayer, cell, expected_time):
     [
         ("", "MISSING_TIME"),
         ("--", "MISSING_TIME"),
+        ("N/A", "MISSING_TIME"),
         ("TBC", "INVALID_TIME"),
         ("1:75", "INVALID_TIME"),
         ("1", "INVALID_TIME"),
@@ -82,10 +83,63 @@ def test_column_that_stops_early_is_not_repeated():
     assert list_times(timetable, Prayer.ISHA) == ["20:00", "20:00"]
 
 
-def test_relative_time_counts_from_the_start_column():
-    timetable = read_text(f"Date,Maghrib,Iqamah\n{SATURDAY},5:55,+10")
+def test_unquoted_ditto_marks_do_not_quote_the_comma_between_them():
+    timetable = read_text('Date,Fajr,Isha\n2026-03-02,5:30,8:00\n2026-03-03,","')
+
+    assert list_times(timetable) == ["05:30", "20:00"] * 2
+
+
+def test_reports_a_time_that_is_hours_from_its_neighbors():
+    timetable = read_column("Isha", "7:45", "00:00", "7:45")
+
+    assert list_errors(timetable) == [(3, "IMPLAUSIBLE_TIME", Prayer.ISHA)]
+
+
+def test_reports_a_row_whose_cells_have_shifted():
+    timetable = read_text("""
+        Date,Dhuhr,Asr,Maghrib
+        2026-03-02,1:00,4:15,6:50
+        2026-03-03,4:15,6:50,8:00
+        2026-03-04,1:00,4:15,6:50
+    """)
+
+    assert list_errors(timetable) == [(3, "UNALIGNED_ROW", None)]
+
+
+def test_reports_a_column_whose_numbers_are_not_times():
+    assert list_errors(read_column("Dhuhr", "1")) == [(2, "INVALID_TIME", Prayer.DHUHR)]
+
+
+def test_cells_with_start_and_congregation_time_give_the_later_one():
+    timetable = read_text(f"Date,Fajr,Dhuhr,Asr\n{FRIDAY},5:05/5:30,12:15/1:00,3:40/4:15")
+
+    assert list_times(timetable) == ["05:30", "13:00", "16:15"]
+
+
+@pytest.mark.parametrize("cell", ["1:15-1:45", "Khutbah 1:15 Salah 1:45"])
+def test_span_of_one_jumuah_is_not_two_jumuah_times(cell):
+    timetable = read_text(f"Date,Jumuah\n{FRIDAY},{cell}")
+
+    assert list_errors(timetable) == [(2, "MULTIPLE_TIMES", Prayer.JUMUAH)]
+
+
+def test_unreadable_jumuah_time_withholds_the_other_one():
+    timetable = read_text(f"Date,Jumma 1,Jumma 2\n{FRIDAY},1:75,2:30")
+
+    assert list_times(timetable) == []
+
+
+@pytest.mark.parametrize("cell", ["+10", "10 min", "Sunset + 10", "10 mins after sunset"])
+def test_relative_time_counts_from_the_start_column(cell):
+    timetable = read_text(f"Date,Maghrib,Iqamah\n{SATURDAY},5:55,{cell}")
 
     assert list_times(timetable) == ["18:05"]
+
+
+def test_weekend_column_applies_on_saturday():
+    timetable = read_text(f"Date,Isha (Weekends),Isha\n{FRIDAY},8:30,8:00\n{SATURDAY},8:30,8:00")
+
+    assert list_times(timetable) == ["20:00", "20:30"]
 
 
 def test_added_minutes_can_pass_midnight():
@@ -108,6 +162,12 @@ def test_jumuah_columns_replace_dhuhr_on_friday_only():
     """)
 
     assert [entry.prayer for entry in timetable.prayer_times] == ["jumuah", "jumuah", "dhuhr"]
+
+
+def test_second_jumuah_column_needs_no_iqamah_label():
+    timetable = read_text(f"Date,Jumuah Iqamah,Jumuah 2\n{FRIDAY},12:30,1:30")
+
+    assert list_times(timetable) == ["12:30", "13:30"]
 
 
 def test_stated_jumuah_times_replace_those_of_the_file():

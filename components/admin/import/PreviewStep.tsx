@@ -53,7 +53,7 @@ export const PreviewStep = ({ upload, options, settings, onImported }: PreviewSt
     );
   }
 
-  const { sessions, rowErrors } = query.data;
+  const { sessions, rowErrors, middayOverlapCount } = query.data;
   const writeCount = countWrites(sessions);
   const footer = (
     <>
@@ -90,6 +90,13 @@ export const PreviewStep = ({ upload, options, settings, onImported }: PreviewSt
               ? 'import.preview.allPassed'
               : 'import.preview.noChanges',
           )}
+        />
+      )}
+      {middayOverlapCount > 0 && (
+        <Notice
+          tone="accent"
+          icon="alert-circle"
+          message={t('import.preview.middayOverlap', { count: middayOverlapCount })}
         />
       )}
       <RowErrors rowErrors={rowErrors} />

@@ -49,9 +49,11 @@ export const toImportedSessions = (
   { capacity, jumuahCapacity }: ImportSettings,
   sessions: PreviewSession[],
 ): ImportedSession[] =>
-  sessions.map(({ date, prayer, localTime }) => ({
+  sessions.map(({ date, prayer, localTime, outcome }) => ({
     date,
     prayer,
     localTime,
     capacity: parseNumber((prayer === 'jumuah' && jumuahCapacity.trim()) || capacity),
+    // A Jumu’ah shown as new must not move one that was scheduled since the preview.
+    isAdditional: prayer === 'jumuah' && outcome === 'new',
   }));

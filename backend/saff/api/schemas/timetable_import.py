@@ -90,7 +90,10 @@ class PrayerColumnChoice(ResponseModel):
 
 
 class TimetablePreview(ResponseModel):
-    """`year`, `month` and `dateOrder` are null where the rows themselves determine them."""
+    """`year`, `month` and `dateOrder` are null where the rows themselves determine them.
+
+    `middayOverlapCount` counts the Fridays that would get both Dhuhr and Jumu'ah.
+    """
 
     sessions: list[PreviewSession]
     row_errors: list[TimetableRowError]
@@ -100,13 +103,17 @@ class TimetablePreview(ResponseModel):
     month: int | None
     date_order: DateOrder | None
     has_weekday_mismatch: bool
+    midday_overlap_count: int
 
 
 class ImportedSession(RequestModel):
+    """With `isAdditional`, the time is added beside the prayer's one session and never moves it."""
+
     date: LocalDate
     prayer: Prayer
     local_time: LocalTime
     capacity: Capacity
+    is_additional: bool = False
 
 
 class TimetableImportRequest(RequestModel):

@@ -2,15 +2,27 @@
 
 from collections import Counter
 from collections.abc import Collection, Mapping
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Connection
 
 from saff.core import queries, schedule, session_changes, timetable
-from saff.core.records import MosqueRecord
-from saff.core.timetable_import.planning import ImportOutcome, PlannedTime, plan_import
+from saff.core.records import MosqueRecord, SessionRecord
+from saff.core.timetable_import.planning import (
+    ImportOutcome,
+    PlannedTime,
+    count_midday_overlaps,
+    plan_import,
+)
 from saff.core.timetable_import.table_reader import PrayerTime
+
+
+@dataclass(frozen=True)
+class ImportPreview:
+    plan: list[PlannedTime]
+    midday_overlap_count: int
 
 
 def preview_import(
@@ -18,18 +30,23 @@ def preview_import(
     mosque: MosqueRecord,
     prayer_times: Collection[PrayerTime],
     now: datetime,
-) -> list[PlannedTime]:
-    dates = [prayer_time.date for prayer_time in prayer_times]
-    sessions = timetable.list_sessions(connection, mosque, min(dates), max(dates)) if dates else []
-    return plan_import(prayer_times, sessions, mosque.zone, now)
+) -> ImportPreview:
+    sessions = _list_sessions(connection, mosque, prayer_times)
+    plan = plan_import(prayer_times, sessions, mosque.zone, now)
+    return ImportPreview(plan, count_midday_overlaps(plan, sessions))
 
 
 def apply_import(
-    connection: Connection, mosque_id: UUID, capacities: Mapping[PrayerTime, int], now: datetime
+    connection: Connection,
+    mosque_id: UUID,
+    capacities: Mapping[PrayerTime, int],
+    additional_times: Collection[PrayerTime],
+    now: datetime,
 ) -> Counter[ImportOutcome]:
     """Create and move sessions under the normal editing rules. A moved one keeps its capacity."""
     mosque = queries.lock_mosque(connection, mosque_id)
-    plan = preview_import(connection, mosque, capacities.keys(), now)
+    sessions = _list_sessions(connection, mosque, capacities)
+    plan = plan_import(capacities, sessions, mosque.zone, now, additional_times)
     moved_times = {
         entry.moved_session.id: entry.prayer_time.local_time
         for entry in plan
@@ -43,3 +60,10 @@ def apply_import(
     session_changes.move_sessions(connection, mosque_id, moved_times, now)
     schedule.create_sessions(connection, mosque_id, drafts, now)
     return Counter(entry.outcome for entry in plan)
+
+
+def _list_sessions(
+    connection: Connection, mosque: MosqueRecord, prayer_times: Collection[PrayerTime]
+) -> list[SessionRecord]:
+    dates = [prayer_time.date for prayer_time in prayer_times]
+    return timetable.list_sessions(connection, mosque, min(dates), max(dates)) if dates else []

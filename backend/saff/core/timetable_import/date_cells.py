@@ -16,6 +16,10 @@ _MONTH_NAMES = [names[0] for names in parser.parserinfo.MONTHS]
 _FILLER_WORDS = frozenset(("st", "nd", "rd", "th", "er", "of", "de", "م", "г"))
 _ANNOTATION = re.compile(r"\(.*?\)|[ t]\d{1,2}:\d\d.*|\.0$")
 _SECOND_DATE_SEPARATOR = re.compile(r" [/|–-] (?=\d+ ?[^\W\d])")
+# Excel stores a title that was typed as "March 2026" as the first day of that month.
+_MONTH_AS_DATE = re.compile(r"(20\d\d)-(0[1-9]|1[0-2])(?:-01)?")
+# "Mar 26" names a month, whether 26 is its year or a day.
+_SHORT_YEAR = re.compile(r"(?<=[^\W\d])[ -]?\d\d$")
 # dateutil takes an absent part from its default, so two defaults show which parts are absent.
 _DEFAULTS = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-01-02"))
 
@@ -31,6 +35,8 @@ class DateParts:
     year: int | None = None
     month: int | None = None
     day: int | None = None
+    # A range such as "21-31" ends with the month, also in a month that is shorter.
+    ends_range: bool = False
 
 
 @dataclass(frozen=True)
@@ -75,8 +81,10 @@ def parse_month(cell: str) -> int | None:
 def parse_title(cell: str) -> DateParts | None:
     """Return the month and year of a title such as "March" or "Prayer times, March 2026"."""
     text = vocabulary.normalize_text(cell)
+    if match := _MONTH_AS_DATE.fullmatch(text):
+        return DateParts(int(match[1]), int(match[2]))
     months, other_words = _extract_months(text)
-    numbers = [int(number) for number in re.findall(r"\d+", text)]
+    numbers = [int(number) for number in re.findall(r"\d+", _SHORT_YEAR.sub("", text))]
     # Any smaller number makes it a date, such as the date of printing.
     years = [number for number in numbers if number not in HIJRI_YEARS]
     if len(months) != 1 or len(years) > 1:
@@ -109,6 +117,8 @@ def _extract_months(text: str) -> tuple[list[int], list[str]]:
 
 
 def _parse_named_month(month: int, numbers: list[str]) -> DateCell | None:
+    if len(numbers) == 1 and int(numbers[0]) <= 31:
+        return DateCell(dict.fromkeys(DateOrder, DateParts(None, month, int(numbers[0]))))
     text = " ".join([numbers[0], _MONTH_NAMES[month - 1], *numbers[1:]])
     try:
         first, second = (

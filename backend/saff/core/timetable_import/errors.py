@@ -10,8 +10,13 @@ from saff.core.errors import DomainError, ErrorCode, FieldErrorReason
 
 class FileErrorCode(StrEnum):
     UNREADABLE_FILE = "UNREADABLE_FILE"
+    PDF_FILE = "PDF_FILE"
+    IMAGE_FILE = "IMAGE_FILE"
+    ENCRYPTED_WORKBOOK = "ENCRYPTED_WORKBOOK"
     WORKBOOK_TOO_LARGE = "WORKBOOK_TOO_LARGE"
     TOO_MANY_ROWS = "TOO_MANY_ROWS"
+    TOO_MANY_COLUMNS = "TOO_MANY_COLUMNS"
+    UNALIGNED_COLUMNS = "UNALIGNED_COLUMNS"
     NO_PRAYER_COLUMNS = "NO_PRAYER_COLUMNS"
     NO_TIMES = "NO_TIMES"
     NO_DATE_COLUMN = "NO_DATE_COLUMN"
@@ -21,6 +26,9 @@ class FileErrorCode(StrEnum):
 class RowErrorCode(StrEnum):
     INVALID_DATE = "INVALID_DATE"
     DUPLICATE_DATE = "DUPLICATE_DATE"
+    UNEXPECTED_DATE = "UNEXPECTED_DATE"
+    UNDATED_TABLE = "UNDATED_TABLE"
+    UNALIGNED_ROW = "UNALIGNED_ROW"
     MISSING_TIME = "MISSING_TIME"
     INVALID_TIME = "INVALID_TIME"
     IMPLAUSIBLE_TIME = "IMPLAUSIBLE_TIME"
@@ -44,6 +52,7 @@ class TimetableFileError(DomainError):
     def __init__(self, code: FileErrorCode, message: str) -> None:
         fields = {"file": FieldErrorReason.INVALID}
         super().__init__(ErrorCode.VALIDATION_FAILED, message, fields=fields, file_error=code)
+        self.file_error = code
 
 
 class MissingOptionsError(DomainError):

@@ -1,21 +1,18 @@
-"""Finds the tables of a sheet and assigns their columns to prayers."""
+"""Assigns the columns of a header to prayers."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from saff.core.enums import Prayer
 from saff.core.timetable_import import vocabulary
 from saff.core.timetable_import.labels import (
+    HEADER_PRAYER_COUNT,
     Label,
     TimeKind,
     count_prayers,
     parse_label,
 )
-from saff.core.timetable_import.sheets import Row, Sheet
-from saff.core.timetable_import.time_cells import is_time_cell
-
-_HEADER_PRAYER_COUNT = 3
-_MAX_HEADER_HEIGHT = 3
+from saff.core.timetable_import.sheets import Row
 
 
 @dataclass(frozen=True)
@@ -27,72 +24,33 @@ class Column:
     kind: TimeKind | None
 
 
-@dataclass(frozen=True)
-class Table:
-    """One header with the rows below it. A file may repeat its header for each month."""
-
-    sheet_name: str | None
-    title_rows: Sequence[Row]
-    columns: Sequence[Column]
-    rows: Sequence[Row]
-
-
-def find_tables(sheet: Sheet) -> list[Table]:
-    rows = sheet.rows
-    prayer_counts = [0 if _has_times(row) else count_prayers(row.cells) for row in rows]
-    required_count = min(max([1, *prayer_counts]), _HEADER_PRAYER_COUNT)
-
-    header_ranges: list[range] = []
-    for index, prayer_count in enumerate(prayer_counts):
-        previous_stop = header_ranges[-1].stop if header_ranges else 0
-        if prayer_count >= required_count and len(rows[index].cells) > 1 and index >= previous_stop:
-            header_ranges.append(_extend_header(rows, index, previous_stop))
-
-    tables = []
-    for position, header_range in enumerate(header_ranges):
-        is_last = position == len(header_ranges) - 1
-        body = rows[header_range.stop : None if is_last else header_ranges[position + 1].start]
-        header_rows = rows[header_range.start : header_range.stop]
-        title_rows = rows[header_range.start if position else 0 : header_range.stop]
-        column_count = max(len(row.cells) for row in [*header_rows, *body])
-        tables.append(
-            Table(sheet.name, title_rows, _build_columns(header_rows, column_count), body)
-        )
-    return tables
+def find_prayer_runs(header_rows: Sequence[Row]) -> list[range]:
+    """Return the columns of each repetition of the prayer names, as in "Fajr…Isha, Fajr…Isha"."""
+    cells = max((row.cells for row in header_rows), key=count_prayers)
+    labels = [parse_label(cell) for cell in cells]
+    names = [label.words.difference(vocabulary.load_month_numbers()) for label in labels]
+    runs: list[range] = []
+    for index, label in enumerate(labels):
+        if not label.prayer:
+            continue
+        start = runs[-1].start if runs else index
+        if (
+            names[index] == names[start]
+            and count_prayers(cells[start:index]) >= HEADER_PRAYER_COUNT
+        ):
+            runs.append(range(index, index + 1))
+        else:
+            runs[-1:] = [range(start, index + 1)]
+    return runs
 
 
-def _has_times(row: Row) -> bool:
-    """Return whether `row` is data. A header can have a year, or a label like "Jumu'ah 1:30"."""
-    cells = [cell for cell in row.cells if is_time_cell(cell) and not parse_label(cell).prayer]
-    return len(cells) > 1 or any(not cell.isdecimal() for cell in cells)
-
-
-def _extend_header(rows: Sequence[Row], index: int, minimum_index: int) -> range:
-    """Return the range of the header whose prayer names are in `rows[index]`."""
-    # Above labels such as "Fajr Jama'at", a row that mentions "Jama'at" is only a title.
-    is_complete = any(parse_label(cell).kind is TimeKind.CONGREGATION for cell in rows[index].cells)
-    has_row_above = index > minimum_index and not is_complete and _is_qualifier_row(rows[index - 1])
-    start = index - 1 if has_row_above else index
-    stop = index + 1
-    while stop < min(len(rows), start + _MAX_HEADER_HEIGHT) and _is_qualifier_row(rows[stop]):
-        stop += 1
-    return range(start, stop)
-
-
-def _is_qualifier_row(row: Row) -> bool:
-    """Return whether `row` has labels such as "Begins" and "Jama'at" for the prayer names."""
-    labels = [parse_label(cell) for cell in row.cells[1:]]
-    return not _has_times(row) and (
-        any(label.kind for label in labels) or count_prayers(row.cells) >= _HEADER_PRAYER_COUNT
-    )
-
-
-def _build_columns(header_rows: Sequence[Row], column_count: int) -> list[Column]:
+def build_columns(header_rows: Sequence[Row], column_count: int) -> list[Column]:
+    top_cells = _align_group_labels(header_rows, column_count)
     columns: list[Column] = []
     group_text = ""
     prayer_text = ""
     for index in range(column_count):
-        texts = [row.get_cell(index) for row in header_rows]
+        texts = [top_cells[index], *(row.get_cell(index) for row in header_rows[1:])]
         # A cell that is merged across columns has its text in the first one only.
         group_text = texts[0] or group_text
         header = " ".join(dict.fromkeys(text for text in texts if text))
@@ -101,9 +59,19 @@ def _build_columns(header_rows: Sequence[Row], column_count: int) -> list[Column
             prayer_text = next((text for text in texts if parse_label(text).prayer), header)
         if header and not texts[0] and _belongs_to_group(label, parse_label(group_text)):
             header = f"{group_text} {header}"
-            label = parse_label(header)
-        columns.append(_create_column(index, header, label, prayer_text, columns))
-    return columns
+        columns.append(_create_column(index, header, prayer_text))
+    return _assign_congregation_columns(columns)
+
+
+def _align_group_labels(header_rows: Sequence[Row], column_count: int) -> list[str]:
+    """Return the top row, with a label that is centered above a run moved to the run's start."""
+    cells = [header_rows[0].get_cell(index) for index in range(column_count)]
+    for run in find_prayer_runs(header_rows):
+        filled_indexes = [index for index in run if cells[index]]
+        if len(filled_indexes) == 1 and len(find_prayer_runs(header_rows[1:] or header_rows)) > 1:
+            index = filled_indexes[0]
+            cells[run.start], cells[index] = cells[index], cells[run.start]
+    return cells
 
 
 def _belongs_to_group(label: Label, group: Label) -> bool:
@@ -121,19 +89,27 @@ def _is_bare_congregation(words: frozenset[str]) -> bool:
     return bool(other_words) and other_words <= vocabulary.BARE_CONGREGATION_WORDS
 
 
-def _create_column(
-    index: int, header: str, label: Label, prayer_text: str, previous_columns: Sequence[Column]
-) -> Column:
-    prayer, kind = label.prayer, label.kind
-    if _is_bare_congregation(label.words - parse_label(prayer_text).words):
-        kind = TimeKind.CONGREGATION
-    if prayer is None:
-        substitutes = [p for p, words in vocabulary.SUBSTITUTE_WORDS.items() if label.words & words]
-        if substitutes:
-            prayer, kind = substitutes[0], kind or TimeKind.OTHER
-        elif kind is TimeKind.CONGREGATION:
-            # An "Iqamah" column belongs to the nearest prayer on its left.
-            owner = next((column for column in reversed(previous_columns) if column.prayer), None)
-            if owner:
-                prayer, header = owner.prayer, f"{header} ({owner.header})"
-    return Column(index, header, label.words, prayer, kind)
+def _create_column(index: int, header: str, prayer_text: str) -> Column:
+    label = parse_label(header)
+    is_congregation = _is_bare_congregation(label.words - parse_label(prayer_text).words)
+    kind = TimeKind.CONGREGATION if is_congregation else label.kind
+    if label.substituted_prayer:
+        return Column(index, header, label.words, label.substituted_prayer, kind or TimeKind.OTHER)
+    return Column(index, header, label.words, label.prayer, kind)
+
+
+def _assign_congregation_columns(columns: Sequence[Column]) -> list[Column]:
+    """Give each column that says only "Iqamah" to the prayer before it in reading direction."""
+    prayers = [column.prayer for column in columns if column.prayer not in (None, Prayer.JUMUAH)]
+    first_timed = next((c for c in columns if c.prayer or c.kind is TimeKind.CONGREGATION), None)
+    is_right_to_left = prayers[-1:] == [Prayer.FAJR] and first_timed and not first_timed.prayer
+
+    assigned_columns = list(columns)
+    owner = None
+    for column in reversed(columns) if is_right_to_left else columns:
+        if column.prayer or column.words & vocabulary.VOLUNTARY_PRAYER_WORDS:
+            owner = column
+        elif owner and column.kind is TimeKind.CONGREGATION:
+            header = f"{column.header} ({owner.header})"
+            assigned_columns[column.index] = replace(column, prayer=owner.prayer, header=header)
+    return assigned_columns

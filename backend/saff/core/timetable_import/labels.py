@@ -4,11 +4,13 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import cache
+from functools import cache, lru_cache
 
 from saff.core.enums import Prayer
 from saff.core.timetable_import import vocabulary
 
+# A row that names this many prayers is a header, even where other rows name more.
+HEADER_PRAYER_COUNT = 3
 _MAX_LABEL_LENGTH = 60
 _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 
@@ -25,7 +27,15 @@ class Label:
     prayer: Prayer | None
     kind: TimeKind | None
 
+    @property
+    def substituted_prayer(self) -> Prayer | None:
+        """The prayer whose start a label such as "Iftar" gives without naming it."""
+        substitutes = vocabulary.SUBSTITUTE_WORDS.items()
+        prayers = (prayer for prayer, words in substitutes if self.words & words)
+        return None if self.prayer else next(prayers, None)
 
+
+@lru_cache(maxsize=4096)
 def parse_label(text: str) -> Label:
     """Return the prayer and the kind of time that `text` names. A sentence names neither."""
     words = _split_label(text) if len(text) <= _MAX_LABEL_LENGTH else frozenset()

@@ -1,7 +1,7 @@
 """Decides what importing does with each prayer time, given the existing schedule."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
@@ -12,6 +12,8 @@ from saff.core.errors import FieldError
 from saff.core.local_time import compute_future_start, compute_start
 from saff.core.records import SessionRecord
 from saff.core.timetable_import.table_reader import PrayerTime
+
+_MIDDAY_PRAYERS = frozenset((Prayer.DHUHR, Prayer.JUMUAH))
 
 
 class ImportOutcome(StrEnum):
@@ -43,8 +45,12 @@ def plan_import(
     sessions: Iterable[SessionRecord],
     zone: ZoneInfo,
     now: datetime,
+    additional_times: Collection[PrayerTime] = (),
 ) -> list[PlannedTime]:
-    """Return one entry for each different prayer time, by date."""
+    """Return one entry for each different prayer time, by date.
+
+    A time in `additional_times` never moves a session.
+    """
     sessions_by_group: defaultdict[tuple[date, Prayer], list[SessionRecord]] = defaultdict(list)
     for session in sessions:
         sessions_by_group[session.date, session.prayer].append(session)
@@ -55,7 +61,8 @@ def plan_import(
     plan = []
     for group, group_times in times_by_group.items():
         group_sessions = sessions_by_group[group]
-        replacement = _find_replacement(group_times, group_sessions, zone)
+        candidates = [entry for entry in group_times if entry not in additional_times]
+        replacement = _find_replacement(candidates, group_sessions, zone)
         plan += [
             _plan_time(prayer_time, group_sessions, prayer_time is replacement, zone, now)
             for prayer_time in group_times
@@ -63,11 +70,25 @@ def plan_import(
     return plan
 
 
+def count_midday_overlaps(plan: Iterable[PlannedTime], sessions: Iterable[SessionRecord]) -> int:
+    """Count the dates on which `plan` adds Jumu'ah beside a scheduled Dhuhr, or the reverse."""
+    scheduled = {(s.date, s.prayer) for s in sessions if s.status is SessionStatus.SCHEDULED}
+    new_times = [entry.prayer_time for entry in plan if entry.outcome is ImportOutcome.NEW]
+    return len(
+        {
+            entry.date
+            for entry in new_times
+            if entry.prayer in _MIDDAY_PRAYERS
+            and any((entry.date, other) in scheduled for other in _MIDDAY_PRAYERS - {entry.prayer})
+        }
+    )
+
+
 def _find_replacement(
     group_times: Sequence[PrayerTime], sessions: Sequence[SessionRecord], zone: ZoneInfo
 ) -> PrayerTime | None:
     """Return the time nearest to a prayer's only session. Any other time becomes a new session."""
-    if len(sessions) != 1:
+    if len(sessions) != 1 or not group_times:
         return None
     return min(
         group_times,

@@ -1,16 +1,16 @@
 """Reads a timetable file into prayer times and row errors. Uses no database."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
 
 from saff.core.enums import Prayer
 from saff.core.timetable_import.dates import DateOptions, resolve_dates
-from saff.core.timetable_import.day_rows import DayTable, find_day_tables
+from saff.core.timetable_import.day_rows import DayRow, DayTable, find_day_tables
 from saff.core.timetable_import.errors import RowError, RowErrorCode
-from saff.core.timetable_import.prayer_columns import (
-    PrayerColumn,
-)
-from saff.core.timetable_import.sheets import read_sheets
+from saff.core.timetable_import.outliers import find_date_outliers, find_time_outliers
+from saff.core.timetable_import.prayer_columns import PrayerColumn
+from saff.core.timetable_import.sheets import MAX_DATA_ROWS, create_row_limit_error, read_sheets
 from saff.core.timetable_import.table_reader import PrayerTime, ReadOptions, TableReader
 from saff.core.timetable_import.time_cells import is_time_cell
 
@@ -36,42 +36,106 @@ class Timetable:
     has_weekday_mismatch: bool
 
 
+@dataclass(frozen=True)
+class _DatedRow:
+    reader: TableReader
+    index: int
+    dates: Sequence[date]
+
+    @property
+    def day_row(self) -> DayRow:
+        return self.reader.table.day_rows[self.index]
+
+    def create_error(self, code: RowErrorCode) -> RowError:
+        return self.reader.create_error(self.index, code, self.day_row.date.text)
+
+
 def read_timetable(content: bytes, options: ReadOptions) -> Timetable:
-    tables = find_day_tables(read_sheets(content))
-    day_rows = [day_row for table in tables for day_row in table.day_rows]
-    resolved = resolve_dates(
-        [day_row.date for day_row in day_rows],
-        [day_row.title for day_row in day_rows],
-        options.dates,
-    )
-    readers = [TableReader(table, tables[0].table.columns, options) for table in tables]
+    tables, table_errors = find_day_tables(read_sheets(content))
+    # A table titled "Iqamah times" repeats the days of the start times, and replaces them.
+    titled_tables = [table for table in tables if table.table.has_congregation_title]
+    other_tables = [table for table in tables if not table.table.has_congregation_title]
+    first_table = (titled_tables or other_tables)[0]
+    first_reader = TableReader(first_table, options)
+    rows, assumed_dates = _resolve_rows(titled_tables or other_tables, first_reader, options)
+    if titled_tables and other_tables:
+        dates = {row_date for row in rows for row_date in row.dates}
+        other_rows, _ = _resolve_rows(other_tables, first_reader, options)
+        rows += [row for row in other_rows if not (row.dates and dates.issuperset(row.dates))]
+    if sum(len(row.dates) for row in rows) > MAX_DATA_ROWS:
+        raise create_row_limit_error()
 
-    results: list[PrayerTime | RowError] = []
-    dates = iter(resolved.dates)
-    seen_dates = set()
-    for reader in readers:
-        for row_index, day_row in enumerate(reader.table.day_rows):
-            row_date = next(dates)
-            if row_date and row_date not in seen_dates:
-                seen_dates.add(row_date)
-                results.extend(reader.read_row(row_index, row_date))
-            else:
-                code = RowErrorCode.DUPLICATE_DATE if row_date else RowErrorCode.INVALID_DATE
-                results.append(reader.create_error(row_index, code, day_row.date.text))
-
-    weekday_matches = [
-        row_date.weekday() == day_row.date.weekday
-        for day_row, row_date in zip(day_rows, resolved.dates, strict=True)
-        if row_date and day_row.date.weekday is not None
-    ]
+    results = _read_rows(rows)
+    row_errors = [result for result in results if isinstance(result, RowError)]
     return Timetable(
         prayer_times=[result for result in results if isinstance(result, PrayerTime)],
-        row_errors=[result for result in results if isinstance(result, RowError)],
-        time_columns=_list_time_columns(tables[0]),
-        prayer_columns=readers[0].daily_columns,
-        assumed_dates=resolved.assumed,
-        has_weekday_mismatch=weekday_matches.count(False) > weekday_matches.count(True),
+        row_errors=list(dict.fromkeys([*table_errors, *row_errors])),
+        time_columns=_list_time_columns(first_table),
+        prayer_columns=first_reader.daily_columns,
+        assumed_dates=assumed_dates,
+        has_weekday_mismatch=_has_weekday_mismatch(rows),
     )
+
+
+def _resolve_rows(
+    tables: Sequence[DayTable], first_reader: TableReader, options: ReadOptions
+) -> tuple[list[_DatedRow], DateOptions]:
+    resolved = resolve_dates([row for table in tables for row in table.day_rows], options.dates)
+    row_dates = iter(resolved.dates)
+    readers = [TableReader(table, options, first_reader) for table in tables]
+    rows = [
+        _DatedRow(reader, index, next(row_dates))
+        for reader in readers
+        for index in range(len(reader.table.day_rows))
+    ]
+    return rows, resolved.assumed
+
+
+def _read_rows(rows: Sequence[_DatedRow]) -> list[PrayerTime | RowError]:
+    date_outliers = find_date_outliers([row.dates for row in rows])
+    seen_dates = set()
+    readings: list[tuple[_DatedRow, Sequence[PrayerTime | RowError]]] = []
+    for position, row in enumerate(rows):
+        if not row.dates or position in date_outliers:
+            code = RowErrorCode.UNEXPECTED_DATE if row.dates else RowErrorCode.INVALID_DATE
+            readings.append((row, [row.create_error(code)]))
+            continue
+        for row_date in row.dates:
+            if row_date in seen_dates:
+                readings.append((row, [row.create_error(RowErrorCode.DUPLICATE_DATE)]))
+            else:
+                readings.append((row, row.reader.read_row(row.index, row_date)))
+            seen_dates.add(row_date)
+
+    outliers = find_time_outliers(
+        result for _, results in readings for result in results if isinstance(result, PrayerTime)
+    )
+    return [
+        result for row, results in readings for result in _replace_outliers(row, results, outliers)
+    ]
+
+
+def _replace_outliers(
+    row: _DatedRow, results: Sequence[PrayerTime | RowError], outliers: set[PrayerTime]
+) -> Iterator[PrayerTime | RowError]:
+    """Replace an outlier by its error. With several, the row's cells have shifted."""
+    if len(outliers.intersection(results)) > 1:
+        yield row.create_error(RowErrorCode.UNALIGNED_ROW)
+        return
+    for result in results:
+        if isinstance(result, PrayerTime) and result in outliers:
+            yield row.reader.create_outlier_error(row.index, result)
+        else:
+            yield result
+
+
+def _has_weekday_mismatch(rows: Sequence[_DatedRow]) -> bool:
+    matches = [
+        row.dates[0].weekday() == row.day_row.date.weekday
+        for row in rows
+        if row.dates and row.day_row.date.weekday is not None
+    ]
+    return matches.count(False) > matches.count(True)
 
 
 def _list_time_columns(table: DayTable) -> list[TimeColumn]:

@@ -1,6 +1,5 @@
 """Decodes a CSV, XLSX or XLS file into rows of text."""
 
-import csv
 import io
 import re
 import zipfile
@@ -15,22 +14,30 @@ import xlrd
 
 from saff.core.errors import DomainError, ErrorCode
 from saff.core.timetable_import.errors import FileErrorCode, TimetableFileError
-from saff.core.timetable_import.labels import count_prayers
+from saff.core.timetable_import.text_records import split_records
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_UNPACKED_BYTES = 20 * 1024 * 1024
 MAX_DATA_ROWS = 2000
 # Leaves room for titles, repeated headers and footers.
 _MAX_FILLED_ROWS = MAX_DATA_ROWS + 500
+# Leaves room for rows of bare delimiters, and cells of several lines.
+_MAX_FILLED_LINES = MAX_DATA_ROWS * 5
 _MAX_SCANNED_ROWS = 100_000
-MAX_COLUMNS = 60
+# Twelve months side by side.
+MAX_COLUMNS = 200
+_MAX_FILLED_CELLS = 100_000
+_MAX_SCANNED_CELLS = 600_000
 _MAX_CELL_LENGTH = 200
-_DIALECT_SAMPLE_LINES = 100
 _XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _ZIP_SIGNATURE = b"PK\x03\x04"
+_PDF_SIGNATURE = b"%PDF-"
+# JPEG, PNG, GIF, WebP and HEIC.
+_IMAGE_SIGNATURE = re.compile(rb"\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF....WEBP|....ftyp", re.DOTALL)
+# An encrypted XLSX file is an XLS container with a stream of this name.
+_ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 # Excel stores a time without a date as an offset from 1899, 1900 or 1904.
 _LAST_EXCEL_EPOCH_YEAR = 1904
-_UNQUOTED_DITTO_MARK = re.compile(r'(?<=\t)"(?=\t|$)', re.MULTILINE)
 
 _RawSheet = tuple[str | None, Iterable[Sequence[object]]]
 
@@ -55,6 +62,12 @@ def read_sheets(content: bytes) -> list[Sheet]:
     if len(content) > MAX_FILE_BYTES:
         message = f"The file has {len(content)} bytes; the limit is {MAX_FILE_BYTES}."
         raise DomainError(ErrorCode.PAYLOAD_TOO_LARGE, message)
+    if content.startswith(_PDF_SIGNATURE):
+        raise TimetableFileError(FileErrorCode.PDF_FILE, "The file is a PDF, not a spreadsheet.")
+    if _IMAGE_SIGNATURE.match(content):
+        raise TimetableFileError(
+            FileErrorCode.IMAGE_FILE, "The file is an image, not a spreadsheet."
+        )
     if not content.startswith((_ZIP_SIGNATURE, _XLS_SIGNATURE)):
         return _collect_sheets([(None, _read_csv(content))])
     read_workbook = _read_xlsx if content.startswith(_ZIP_SIGNATURE) else _read_xls
@@ -63,10 +76,12 @@ def read_sheets(content: bytes) -> list[Sheet]:
     except TimetableFileError:
         raise
     except Exception as error:
-        # Neither library has a common base class for the errors of a damaged workbook.
-        raise TimetableFileError(
-            FileErrorCode.UNREADABLE_FILE, "The workbook is damaged, encrypted or not XLSX or XLS."
-        ) from error
+        # Neither library has a common base class for its errors, nor one for encryption.
+        if _ENCRYPTED_STREAM_NAME in content or str(error) == "Workbook is encrypted":
+            code, message = FileErrorCode.ENCRYPTED_WORKBOOK, "The workbook has a password."
+        else:
+            code, message = FileErrorCode.UNREADABLE_FILE, "The file is damaged or not a workbook."
+        raise TimetableFileError(code, message) from error
 
 
 def create_row_limit_error() -> TimetableFileError:
@@ -77,21 +92,36 @@ def create_row_limit_error() -> TimetableFileError:
 
 def _collect_sheets(raw_sheets: Iterable[_RawSheet]) -> list[Sheet]:
     sheets = []
-    scanned_count = filled_count = 0
+    scanned_rows = scanned_cells = filled_rows = filled_cells = 0
     for name, raw_rows in raw_sheets:
         rows = []
         for number, values in enumerate(raw_rows, start=1):
-            cells = [_format_cell(value) for value in values[:MAX_COLUMNS]]
-            while cells and not cells[-1]:
-                cells.pop()
-            if cells:
+            scanned_rows += 1
+            scanned_cells += len(values)
+            if cells := _format_row(values):
                 rows.append(Row(number, cells))
-                filled_count += 1
-            scanned_count += 1
-            if filled_count > _MAX_FILLED_ROWS or scanned_count > _MAX_SCANNED_ROWS:
+                filled_rows += 1
+                filled_cells += len(cells) - cells.count("")
+            if filled_rows > _MAX_FILLED_ROWS or scanned_rows > _MAX_SCANNED_ROWS:
                 raise create_row_limit_error()
+            if filled_cells > _MAX_FILLED_CELLS or scanned_cells > _MAX_SCANNED_CELLS:
+                raise TimetableFileError(
+                    FileErrorCode.WORKBOOK_TOO_LARGE,
+                    f"The file has over {_MAX_FILLED_CELLS} filled or {_MAX_SCANNED_CELLS} cells.",
+                )
         sheets.append(Sheet(name, rows))
     return sheets
+
+
+def _format_row(values: Sequence[object]) -> list[str]:
+    """Return the text of each cell up to the last filled one."""
+    if any(values[MAX_COLUMNS:]):
+        message = f"The file has more than {MAX_COLUMNS} columns."
+        raise TimetableFileError(FileErrorCode.TOO_MANY_COLUMNS, message)
+    cells = [_format_cell(value) for value in values[:MAX_COLUMNS]] if any(values) else []
+    while cells and not cells[-1]:
+        cells.pop()
+    return cells
 
 
 def _format_cell(value: object) -> str:
@@ -117,30 +147,10 @@ def _read_csv(content: bytes) -> list[list[str]]:
         raise TimetableFileError(
             FileErrorCode.UNREADABLE_FILE, "The file is not CSV text, XLSX or XLS."
         )
-    text = io.StringIO(str(decoded), newline=None).read()
-    text = _UNQUOTED_DITTO_MARK.sub('""""', text)
-    sample = "\n".join(text.lstrip().split("\n")[:_DIALECT_SAMPLE_LINES])
-    try:
-        # csv.Sniffer misjudges files with title rows, so the header decides the delimiter.
-        delimiter = max(",;\t|", key=lambda candidate: _score_delimiter(sample, candidate))
-        return _split_records(text, delimiter)
-    except csv.Error as error:
-        raise TimetableFileError(FileErrorCode.UNREADABLE_FILE, f"Invalid CSV: {error}.") from error
-
-
-def _score_delimiter(sample: str, delimiter: str) -> int:
-    records = [record for record in _split_records(sample, delimiter) if len(record) > 1]
-    return max((count_prayers(record[:MAX_COLUMNS]) for record in records), default=0)
-
-
-def _split_records(text: str, delimiter: str) -> list[list[str]]:
-    if text.count('"') % 2:
-        # An unclosed quote would merge all later lines into one cell.
-        lines = [
-            line.replace('"', "”") if line.count('"') % 2 else line for line in text.split("\n")
-        ]
-        text = "\n".join(lines)
-    return list(csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True))
+    lines = io.StringIO(str(decoded), newline=None).read().split("\n")
+    if len(lines) > _MAX_SCANNED_ROWS or sum(map(bool, lines)) > _MAX_FILLED_LINES:
+        raise create_row_limit_error()
+    return split_records(lines)
 
 
 def _read_xlsx(content: bytes) -> Iterator[_RawSheet]:

@@ -1,22 +1,24 @@
 """Reads the prayer times in the rows of one table."""
 
-from calendar import FRIDAY
+from calendar import FRIDAY, SATURDAY
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, time
 
 from saff.core.enums import Prayer
+from saff.core.timetable_import import vocabulary
 from saff.core.timetable_import.dates import DateOptions
 from saff.core.timetable_import.day_rows import DayTable
 from saff.core.timetable_import.errors import RowError, RowErrorCode, TimeCellError
 from saff.core.timetable_import.headers import Column
+from saff.core.timetable_import.labels import HEADER_PRAYER_COUNT
 from saff.core.timetable_import.prayer_columns import (
     DAILY_PRAYERS,
     PrayerColumn,
     choose_daily_columns,
     choose_jumuah_columns,
 )
-from saff.core.timetable_import.time_cells import MINUTES_PER_DAY
+from saff.core.timetable_import.time_cells import MINUTES_PER_DAY, count_clock_times, is_time_cell
 
 
 @dataclass(frozen=True)
@@ -37,16 +39,20 @@ class PrayerTime:
 
 
 class TableReader:
-    def __init__(self, table: DayTable, first_columns: Sequence[Column], options: ReadOptions):
-        """The column indexes in `options` refer to `first_columns`."""
+    def __init__(self, table: DayTable, options: ReadOptions, first: "TableReader | None" = None):
+        """`first` reads the file's first table, to which the column indexes in `options` refer."""
+        self.first = first or self
         self.table = table
         self.options = options
         columns, rows = table.table.columns, table.rows
         choices = {
-            prayer: _find_same_column(columns, first_columns, index)
+            prayer: _find_same_column(columns, self.first.table.table.columns, index)
             for prayer, index in options.column_indexes.items()
         }
-        self.daily_columns = choose_daily_columns(columns, rows, choices)
+        weekend_columns = [column for column in columns if column.words & vocabulary.WEEKEND_WORDS]
+        other_columns = [column for column in columns if column not in weekend_columns]
+        self.daily_columns = choose_daily_columns(other_columns, rows, choices)
+        self.weekend_columns = choose_daily_columns(weekend_columns, rows, {})
         self.jumuah_columns = choose_jumuah_columns(columns, rows)
 
     def read_row(self, row_index: int, row_date: date) -> list[PrayerTime | RowError]:
@@ -58,6 +64,8 @@ class TableReader:
                 results += jumuah_results
             elif prayer in self.daily_columns:
                 results += self._read_daily_prayer(row_index, row_date, prayer, is_friday_dhuhr)
+            elif prayer in self.first.daily_columns:
+                results.append(self.create_error(row_index, RowErrorCode.MISSING_TIME, "", prayer))
         return results
 
     def create_error(
@@ -66,20 +74,38 @@ class TableReader:
         row_number = self.table.day_rows[row_index].row.number
         return RowError(self.table.table.sheet_name, row_number, code, value, prayer)
 
+    def create_outlier_error(self, row_index: int, outlier: PrayerTime) -> RowError:
+        prayer = outlier.prayer
+        column = self._get_column(row_index, outlier.date, prayer)
+        return self._create_cell_error(row_index, RowErrorCode.IMPLAUSIBLE_TIME, column, prayer)
+
+    def _get_column(self, row_index: int, row_date: date, prayer: Prayer) -> PrayerColumn:
+        weekend_column = (
+            self.weekend_columns.get(prayer) if row_date.weekday() >= SATURDAY else None
+        )
+        if weekend_column and is_time_cell(weekend_column.cells.values[row_index]):
+            return weekend_column
+        return self.daily_columns[prayer]
+
     def _read_daily_prayer(
         self, row_index: int, row_date: date, prayer: Prayer, is_friday_dhuhr: bool
     ) -> Sequence[PrayerTime | RowError]:
-        column = self.daily_columns[prayer]
+        column = self._get_column(row_index, row_date, prayer)
         try:
             times = column.parse_row(row_index, prayer)
         except TimeCellError as error:
             return [self._create_cell_error(row_index, error.code, column, prayer)]
-        if len(times) == 1:
-            minutes = times[0] + self.options.added_minutes.get(prayer, 0)
+        if len(times) == 1 or (len(times) == 2 and self._has_time_pairs(row_index)):
+            minutes = max(times) + self.options.added_minutes.get(prayer, 0)
             return [PrayerTime(row_date, prayer, _create_time(minutes))]
         if is_friday_dhuhr:
             return _list_jumuah_times(row_date, [_create_time(minutes) for minutes in times])
         return [self._create_cell_error(row_index, RowErrorCode.MULTIPLE_TIMES, column, prayer)]
+
+    def _has_time_pairs(self, row_index: int) -> bool:
+        """Return whether the row's cells each hold a start time and a congregation time."""
+        cells = [column.cells.values[row_index] for column in self.daily_columns.values()]
+        return sum(count_clock_times(cell) == 2 for cell in cells) >= HEADER_PRAYER_COUNT
 
     def _read_jumuah(self, row_index: int, row_date: date) -> Sequence[PrayerTime | RowError]:
         if self.options.jumuah_times:
@@ -94,7 +120,8 @@ class TableReader:
                     errors.append(
                         self._create_cell_error(row_index, error.code, column, Prayer.JUMUAH)
                     )
-        return [*_list_jumuah_times(row_date, times), *errors]
+        # Without the unread time, another one could be taken as its correction.
+        return errors or _list_jumuah_times(row_date, times)
 
     def _create_cell_error(
         self, row_index: int, code: RowErrorCode, column: PrayerColumn, prayer: Prayer

@@ -7,7 +7,7 @@ from itertools import pairwise
 
 from saff.core.enums import Prayer
 from saff.core.timetable_import.errors import RowErrorCode, TimeCellError
-from saff.core.timetable_import.vocabulary import normalize_text
+from saff.core.timetable_import.vocabulary import START_WORDS, normalize_text, split_words
 
 MINUTES_PER_DAY = 24 * 60
 _HALF_DAY = 12 * 60
@@ -33,8 +33,15 @@ _DECIMAL_TIME = re.compile(r"\d{1,2}[.,]\d\d?")
 # A spreadsheet stores 5.30 as the number 5.3, and 6.00 as 6.
 _TRUNCATED_TIME = re.compile(r"(?P<hour>\d{1,2})(?:[.,](?P<minute>\d))?")
 _DAY_FRACTION = re.compile(r"0[.,]\d+")
-_RELATIVE_TIME = re.compile(r"\+ ?(\d{1,2})(?: ?min\w*)?")
-_DITTO_MARK = re.compile(r"[\"“”„〃]+|''|,,|ditto|same", re.IGNORECASE)
+_RELATIVE_TIME = re.compile(
+    r"(?:(?:sunset|adhan|athan|azan) ?)?\+ ?(\d{1,2})(?: ?min\w*)?"
+    r"|(\d{1,2}) ?min\w*\.?(?: after \w+)?"
+)
+_NO_TIME = re.compile(r"\W*|n/?a|none")
+_TIME_SPAN = re.compile(r"[-–]|\bto\b")
+_DITTO_MARK = re.compile(
+    r"[\"“”„〃↓][\"“”„〃↓ ]*|''|’’|,,|-?do-?|ditto|idem|same|(?:same )?as above", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -52,17 +59,27 @@ def is_time_cell(cell: str) -> bool:
     return bool(_CLOCK_TIME.search(text)) or any(pattern.fullmatch(text) for pattern in patterns)
 
 
+def count_clock_times(text: str) -> int:
+    """Return the number of times in `text` that have hours and minutes."""
+    return len(_CLOCK_TIME.findall(normalize_text(text)))
+
+
+def is_ditto_mark(cell: str) -> bool:
+    return bool(_DITTO_MARK.fullmatch(cell))
+
+
 def expand_cells(cells: Sequence[str], can_omit_repeats: bool) -> TimeCells:
     """Replace ditto marks, and the gaps of a column that lists only changes, by the time above."""
     gap_count = sum(bool(cell) and not below for cell, below in pairwise(cells))
     filled_count = sum(map(bool, cells))
-    lists_changes_only = can_omit_repeats and filled_count < min(len(cells) / 2, gap_count * 2)
+    is_sparse = filled_count < min(len(cells) - 1, len(cells) * 2 / 3)
+    lists_changes_only = can_omit_repeats and is_sparse and filled_count < gap_count * 2
     has_decimal_times = any(_DECIMAL_TIME.fullmatch(cell) for cell in cells)
 
     values: list[str] = []
     previous_value = ""
     for cell in cells:
-        if _DITTO_MARK.fullmatch(cell) or (lists_changes_only and not cell):
+        if is_ditto_mark(cell) or (lists_changes_only and not cell):
             values.append(previous_value)
         elif has_decimal_times and cell[:1] != "0" and (match := _TRUNCATED_TIME.fullmatch(cell)):
             values.append(f"{match['hour']}.{match['minute'] or 0}0")
@@ -78,10 +95,11 @@ def parse_times(cell: str, prayer: Prayer, start_cell: str = "") -> list[int]:
     A relative time such as "+10" counts from the time in `start_cell`.
     """
     text = normalize_text(cell)
-    if not any(character.isalnum() for character in text):
+    if _NO_TIME.fullmatch(text):
         raise TimeCellError(RowErrorCode.MISSING_TIME)
     if start_cell and (relative_time := _RELATIVE_TIME.fullmatch(text)):
-        return [minutes + int(relative_time[1]) for minutes in parse_times(start_cell, prayer)]
+        offset = int(relative_time[1] or relative_time[2])
+        return [minutes + offset for minutes in parse_times(start_cell, prayer)]
     if _DAY_FRACTION.fullmatch(text):
         minutes = round(float(text.replace(",", ".")) * MINUTES_PER_DAY * 60) // 60
         # 0.25 is 06:00 as a fraction of a day, but 00:25 for Isha.
@@ -94,6 +112,9 @@ def parse_times(cell: str, prayer: Prayer, start_cell: str = "") -> list[int]:
     ]
     if not matches:
         raise TimeCellError(RowErrorCode.INVALID_TIME)
+    # "1:15-1:45" and "Khutbah 1:15, salah 1:45" describe one congregation, not two.
+    if len(matches) > 1 and (_TIME_SPAN.search(text) or START_WORDS & set(split_words(text))):
+        raise TimeCellError(RowErrorCode.MULTIPLE_TIMES)
     return [
         _resolve_time(int(match["hour"]), int(match["minute"] or 0), bool(match["pm"]), prayer)
         for match in matches

@@ -39,32 +39,35 @@ def _create_word_set(text: str) -> frozenset[str]:
 PRAYER_WORDS = {
     Prayer.FAJR: _create_word_set(
         "fajr fajar fajir fajer fadjr fadschr fazr fazar fojor fejr subh sobh subuh shubuh soubh "
-        "sabah sabahu zora subax asuba الفجر الصبح ফজর фаджр"
+        "sabah sabahu zora subax asuba morgen morgengebet الفجر الصبح ফজর фаджр"
     ),
     Prayer.DHUHR: _create_word_set(
         "dhuhr duhr dhur duhur dhuhur dhuhar duhar dhohr dohr dhor dhouhr douhr zuhr zuhur zuhar "
         "zuher zohr zohar zohor zoher zhuhr zhur dzuhur thuhr thuhur luhar öğle dreka podne "
+        "mittag mittagsgebet "
         "الظهر ظہر যোহর জোহর зухр"
     ),
     Prayer.ASR: _create_word_set(
-        "asr asar aser asir assr ashar asor ikindi ikindia ikindija casar العصر আসর আছর аср"
+        "asr asar aser asir assr ashar asor ikindi ikindia ikindija casar "
+        "nachmittag nachmittagsgebet العصر আসর আছর аср"
     ),
     Prayer.MAGHRIB: _create_word_set(
-        "maghrib magrib maghreb magreb maghirb magharib mughrib akşam akshami المغرب মাগরিব магриб"
+        "maghrib magrib maghreb magreb maghirb magharib mughrib akşam akshami abend abendgebet "
+        "المغرب মাগরিব магриб"
     ),
     Prayer.ISHA: _create_word_set(
         "isha ishaa ishah esha eshaa icha ichaa ischa isya isyak yatsı jacia jacija cisha "
-        "العشاء عشا এশা ইশা иша"
+        "nacht nachtgebet العشاء عشا এশা ইশা иша"
     ),
     Prayer.JUMUAH: _create_word_set(
         "jumuah jumua jumah jummah jumma juma jumaa jumaah jumuaa jummuah joumoua joumouaa "
-        "djoumoua jumaat jumat cuma friday الجمعة জুমা জুমআ джума"
+        "djoumoua jumaat jumat cuma friday freitagsgebet الجمعة জুমা জুমআ джума"
     ),
 }
 # Stands for the start of Fajr or Maghrib in a timetable that does not name that prayer.
 SUBSTITUTE_WORDS = {
     Prayer.FAJR: _create_word_set("imsak"),
-    Prayer.MAGHRIB: _create_word_set("iftar iftari iftaar sunset"),
+    Prayer.MAGHRIB: _create_word_set("iftar iftari iftaar sunset berbuka الإفطار افطاری"),
 }
 CONGREGATION_WORDS = _create_word_set(
     "j jam jamah jamaah jamat jamaat jamaa jama jammat jamath jamaath jemaah berjamaah cemaat "
@@ -77,23 +80,33 @@ START_WORDS = _create_word_set(
     "begins begin beginning beginnings start starts starting adhan adhaan athan azan azaan adzan "
     "ezan début beginn mithl khutbah khutba الأذان"
 )
-OTHER_TIME_WORDS = _create_word_set(
-    "sunrise shuruq shuruk shurooq shourouk chourouk shoroeq syuruk terbit güneş ishraq duha "
-    "dhuha zawal zawwal zawaal sehri suhoor suhur sahur end ends midnight tahajjud taraweeh "
-    "tarawih الشروق طلوع"
+VOLUNTARY_PRAYER_WORDS = _create_word_set(
+    "tahajjud qiyam taraweeh tarawih taravih teravih terawih eid التراويح"
+)
+OTHER_TIME_WORDS = VOLUNTARY_PRAYER_WORDS | _create_word_set(
+    "sunrise shuruq shuruk shurooq shourouk chourouk shoroeq syuruk terbit güneş sonnenaufgang "
+    "ishraq duha dhuha zawal zawwal zawaal sehri suhoor suhur sahur end ends midnight الشروق طلوع"
+)
+TITLE_WORDS = BARE_CONGREGATION_WORDS | _create_word_set(
+    "time times timing timings timetable schedule for أوقات مواقيت"
 )
 DATE_WORDS = _create_word_set(
     "date dates datum dato data fecha tarih tarikh tanggal gregorian التاريخ তারিখ дата"
 )
+RANGE_END_WORDS = _create_word_set("to end until till through au fin bis إلى")
 DAY_WORDS = _create_word_set("day days jour tag dag dia giorno gün hari dita dan اليوم دن день")
+WEEKEND_WORDS = _create_word_set("weekend weekends wochenende")
 MONTH_WORDS = _create_word_set("month mois monat maand månad mes mese ay bulan الشهر مہینہ месяц")
 YEAR_WORDS = _create_word_set("year année jahr jaar år año yıl tahun السنة سال год")
 RAMADAN_WORDS = _create_word_set("ramadan ramadhan ramazan ramzan ram roza رمضان")
-HIJRI_WORDS = RAMADAN_WORDS | _create_word_set(
-    "hijri hijra hijrah hijriah hijriyah hijridate hégire hicri islamic ah الهجري هجرية muharram "
-    "safar rabi rabiul jumada jamadi rajab rejab rej shaban shabaan shawwal syawal dhul dhu zul "
-    "hijjah محرم صفر ربيع جمادى رجب شعبان شوال ذو"
+OTHER_HIJRI_MONTH_WORDS = _create_word_set(
+    "muharram safar rabi rabiul jumada jamadi rajab rejab rej shaban shabaan shawwal syawal dhul "
+    "dhu zul hijjah محرم صفر ربيع جمادى رجب شعبان شوال ذو"
 )
+HIJRI_ADJECTIVES = _create_word_set(
+    "hijri hijra hijrah hijriah hijriyah hijridate hégire hicri islamic ah الهجري هجرية"
+)
+HIJRI_WORDS = RAMADAN_WORDS | OTHER_HIJRI_MONTH_WORDS | HIJRI_ADJECTIVES
 
 # In a weekday name that two languages share, the earlier language wins.
 _CALENDAR_LOCALES = (
