@@ -14,7 +14,7 @@ export const AppTextInput = ({ style, ...inputProps }: AppTextInputProps) => {
   const { colors, scheme } = useTheme();
   const direction = useDirection();
   const { fontSize } = typographyByDirection[direction].body;
-  // Unlike Text, TextInput does not mirror its alignment, and Android aligns it by what is typed.
+  // Unlike Text, TextInput does not mirror textAlign. Its writing direction follows what is typed.
   const textAlign = direction === 'rtl' ? 'right' : 'left';
 
   return (
@@ -23,11 +23,7 @@ export const AppTextInput = ({ style, ...inputProps }: AppTextInputProps) => {
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       maxFontSizeMultiplier={maxFontScale.system}
-      style={[
-        styles.input,
-        { fontSize, color: colors.text, textAlign, writingDirection: direction },
-        style,
-      ]}
+      style={[styles.input, { fontSize, color: colors.text, textAlign }, style]}
       {...inputProps}
     />
   );

@@ -68,7 +68,10 @@ test('reservations', async ({ app, data }) => {
 });
 
 test('settings', async ({ app, data }) => {
-  await app.open('/settings', await data.createUser({ displayName: 'مريم حسن' }));
+  await app.open(
+    '/settings',
+    await data.createUser({ displayName: 'مريم حسن', email: 'maryam.hassan@example.com' }),
+  );
   await app.getText('مريم حسن').waitFor();
   await capture(app, 'settings');
   await captureSheet(app, /^اللغة/, 'settings-language');

@@ -37,7 +37,7 @@ export const RepeatField = ({ date, today, weekdayIndexes, onChange }: RepeatFie
           <ToggleButton
             key={index}
             role="checkbox"
-            label={formatDate(weekDate, 'weekdayShort')}
+            label={formatDate(weekDate, 'weekdayCompact')}
             accessibilityLabel={formatDate(weekDate, 'long')}
             isChecked={checkedDates.includes(weekDate)}
             isDisabled={weekDate < today || weekDate === date}
