@@ -155,6 +155,7 @@ def test_rejects_a_damaged_or_binary_file(content):
             f"Ramadan, February 2027\n{build_csv(*range(1, 31))}".replace("Date", "Day"),
             "HIJRI_DATES_ONLY",
         ),
+        ("Ramadan, March 2027\nDay,Fajr\n1,5:30\n2,5:30", "HIJRI_DATES_ONLY"),
         ("Month,Day,Fajr\nShawwal,1,5:30\nShawwal,2,5:30", "HIJRI_DATES_ONLY"),
     ],
 )

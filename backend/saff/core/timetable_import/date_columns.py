@@ -26,7 +26,7 @@ from saff.core.timetable_import.time_cells import count_clock_times
 _T = TypeVar("_T")
 
 _SAMPLE_ROW_COUNT = 40
-_HIJRI_MONTH_LENGTHS = frozenset((29, 30))
+_MAX_HIJRI_MONTH_DAYS = 30
 _DOTTED_TIME = re.compile(r"\d{1,2}[.,]\d{1,2}")
 
 
@@ -191,7 +191,8 @@ def _counts_hijri_days(
     title = find_title_date(table)
     if title and title.month:
         month_length = monthrange(title.year or GREGORIAN_YEARS[1], title.month)[1]
-        if _is_date_header(date_column) or len(days) not in _HIJRI_MONTH_LENGTHS - {month_length}:
+        fills_month = len(days) == month_length or len(days) > _MAX_HIJRI_MONTH_DAYS
+        if fills_month or _is_date_header(date_column):
             return False
     starts_at_one = re.match(r"0?1\b", vocabulary.normalize_text(days[0]))
     return bool(title_words & vocabulary.RAMADAN_WORDS and starts_at_one)
