@@ -1,5 +1,6 @@
 import pytest
 
+from saff.core.models import User
 from tests.support.client import get_error, get_field_errors, get_json
 
 FORBIDDEN = (403, "FORBIDDEN")
@@ -62,6 +63,24 @@ def test_removal_takes_effect_at_once(admin, volunteer, session, path):
     admin.delete(f"{path}/{get_user_id(volunteer)}")
 
     assert get_error(volunteer.get(f"/sessions/{session['id']}/roster")) == FORBIDDEN
+
+
+def test_removed_address_that_never_signed_in_is_deleted(world, admin, path):
+    user_count = world.count_rows(User)
+    member = get_json(admin.post(path, {"email": "new@example.com", "role": "volunteer"}))
+    admin.delete(f"{path}/{member['userId']}")
+
+    world.run_jobs()
+
+    assert world.count_rows(User) == user_count
+
+
+def test_assigned_address_is_kept_until_its_first_sign_in(world, admin, path):
+    admin.post(path, {"email": "new@example.com", "role": "volunteer"})
+
+    world.run_jobs()
+
+    assert "new@example.com" in [member["email"] for member in get_json(admin.get(path))["items"]]
 
 
 def test_volunteer_cannot_open_tomorrows_roster(world, volunteer, mosque):

@@ -4,12 +4,20 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, delete, select, update
+from sqlalchemy import Connection, and_, delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from saff.core import queries, reservation_changes, reservation_store
 from saff.core.enums import ACTIVE_STATUSES
-from saff.core.models import Mosque, PrayerSession, Reservation, SignInCode, User
+from saff.core.models import (
+    AuthToken,
+    Mosque,
+    PrayerSession,
+    Reservation,
+    RoleGrant,
+    SignInCode,
+    User,
+)
 from saff.core.records import UserRecord
 from saff.core.search import build_sort_name
 
@@ -74,3 +82,19 @@ def delete_account(connection: Connection, user: UserRecord, now: datetime) -> N
     )
     connection.execute(delete(SignInCode).where(SignInCode.email == user.email))
     connection.execute(delete(User).where(User.id == user.id))
+
+
+def delete_unused_accounts(connection: Connection) -> None:
+    """Delete accounts that hold nothing but an address, such as staff removed before signing in."""
+    is_unused = and_(
+        User.display_name.is_(None),
+        ~exists().where(AuthToken.user_id == User.id),
+        ~exists().where(RoleGrant.user_id == User.id),
+        ~exists().where(Reservation.user_id == User.id),
+        ~exists().where(Mosque.requester_id == User.id),
+    )
+    user_ids = connection.scalars(
+        select(User.id).where(is_unused).with_for_update(skip_locked=True)
+    ).all()
+    # Checked again under the lock, because a sign-in can have committed during the first statement.
+    connection.execute(delete(User).where(queries.is_any_of(User.id, user_ids), is_unused))

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from sqlalchemy import select, update
 
-from saff.core import delivery, notifications, queries, reservation_store, sign_in, tokens
+from saff.core import accounts, delivery, notifications, queries, reservation_store, sign_in, tokens
 from saff.core.enums import NotificationChannel, NotificationKind, ReservationStatus
 from saff.core.models import PrayerSession, Reservation, User
 from saff.core.models.base import is_one_of
@@ -76,12 +76,14 @@ def queue_reminders(services: Services) -> None:
         )
 
 
-def delete_expired_credentials(services: Services) -> None:
+def delete_expired_data(services: Services) -> None:
     now = services.clock()
     with services.engine.begin() as connection:
         sign_in.delete_expired_codes(connection, now)
     with services.engine.begin() as connection:
         tokens.delete_expired_tokens(connection, now)
+    with services.engine.begin() as connection:
+        accounts.delete_unused_accounts(connection)
 
 
 # In dependency order, so that one pass sends everything that the earlier jobs queue.
@@ -91,5 +93,5 @@ JOBS = (
     Job(queue_reminders, timedelta(seconds=15)),
     Job(delivery.send_pushes, timedelta(seconds=5)),
     Job(delivery.send_emails, timedelta(seconds=5)),
-    Job(delete_expired_credentials, timedelta(hours=1)),
+    Job(delete_expired_data, timedelta(hours=1)),
 )
