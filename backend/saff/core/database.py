@@ -8,6 +8,7 @@ from sqlalchemy import URL, Connection, Engine, create_engine, event, func, make
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import DisconnectionError
 
+from saff.core.driver_cursor import DriverCursor
 from saff.core.errors import DomainError, ErrorCode
 from saff.core.models.prayer_session import SCHEDULED_TIME_INDEX
 from saff.core.models.reservation import LIVE_GROUP_INDEX
@@ -17,6 +18,7 @@ POOL_SIZE = 8
 POOL_TIMEOUT_SECONDS = 5
 CONNECT_ARGUMENTS = {
     "connect_timeout": 3,
+    "cursor_factory": DriverCursor,
     # A database host that vanishes is detected in about 10 seconds, instead of minutes or hours.
     "keepalives_idle": 5,
     "keepalives_interval": 2,
