@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
 
 /** Has the screen reader speak `message` each time that it changes to a non-empty value. */
 export const useAnnouncement = (message: string | null | undefined): void => {
+  const { display } = useServices();
+
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      display.announce(message);
     }
-  }, [message]);
+  }, [display, message]);
 };

@@ -7,21 +7,11 @@ import type { DoorState } from '@/lib/doorSessions';
 /** The wording that the roster and the scanner share. */
 export const useDoorText = () => {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate, formatSessionTime, joinDetails } = useFormatter();
+  const { formatDate, formatSessionTime } = useFormatter();
 
   return {
     formatEntryName: ({ displayName, isWalkIn }: RosterEntry): string =>
       displayName ?? t(isWalkIn ? 'door.walkIn.label' : 'door.roster.deletedAccount'),
-
-    formatSessionTitle: (session: PrayerSession, today: string): string =>
-      t('door.sessionTitle', {
-        prayer: t(`common.prayer.${session.prayer}`),
-        date: formatRelativeDate(session.date, today, 'short'),
-        time: formatSessionTime(session),
-      }),
-
-    formatSessionName: (session: PrayerSession): string =>
-      joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session)),
 
     formatDoorState: (session: PrayerSession, state: DoorState, today: string): string => {
       const localTime =

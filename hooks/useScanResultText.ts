@@ -23,8 +23,8 @@ export const useScanResultText = (session: PrayerSession, today: string) => {
   const { t } = useTranslation();
   const clock = useClock();
   const getErrorMessage = useErrorMessage();
-  const { formatSessionTime } = useFormatter();
-  const { formatDoorState, formatEntryName, formatSessionTitle } = useDoorText();
+  const { formatSessionTime, formatSessionTitle } = useFormatter();
+  const { formatDoorState, formatEntryName } = useDoorText();
 
   return ({ text, result }: Scan): ScanResultText => {
     const title = t(`door.result.${result.kind}`);

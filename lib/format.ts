@@ -48,19 +48,41 @@ export const createFormatter = (t: TFunction, language: LanguageCode, is24Hour: 
   const formatDate = (date: string, style: DateStyle): string =>
     format(parseISO(date), t(`format.date.${style}`), { locale });
 
+  /** Joins the non-empty parts of a detail line: `Small Heath · 0.4 km`. */
+  const joinDetails = (...parts: TextPart[]): string => {
+    const line = joinParts(parts, ' · ');
+    return line && markDirection(line, direction);
+  };
+
+  /** Formats the session's start, or another local time of its day, with the zone label. */
+  const formatSessionTime = (session: SessionTime, localTime = session.localTime): string =>
+    joinParts([formatTime(localTime), getZoneLabel(session)], ' ');
+
+  const formatRelativeDate = (date: string, today: string, style: DateStyle): string => {
+    if (date === today) {
+      return t('format.today');
+    }
+    return date === addDays(today, 1) ? t('format.tomorrow') : formatDate(date, style);
+  };
+
   return {
     formatTime,
     formatDate,
+    formatRelativeDate,
+    formatSessionTime,
+    joinDetails,
 
-    /** Joins the non-empty parts of a detail line: `Small Heath · 0.4 km`. */
-    joinDetails: (...parts: TextPart[]): string => {
-      const line = joinParts(parts, ' · ');
-      return line && markDirection(line, direction);
-    },
+    /** `Jumu’ah · 1:30 PM` */
+    formatSessionName: (session: PrayerSession): string =>
+      joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session)),
 
-    /** Formats the session's start, or another local time of its day, with the zone label. */
-    formatSessionTime: (session: SessionTime, localTime = session.localTime): string =>
-      joinParts([formatTime(localTime), getZoneLabel(session)], ' '),
+    /** `Jumu’ah · Today 1:30 PM` */
+    formatSessionTitle: (session: PrayerSession, today: string): string =>
+      t('door.sessionTitle', {
+        prayer: t(`common.prayer.${session.prayer}`),
+        date: formatRelativeDate(session.date, today, 'short'),
+        time: formatSessionTime(session),
+      }),
 
     /** Formats an instant in the device's own time zone, with its date unless that is today. */
     formatDeviceTime: (time: number, now: number): string => {
@@ -68,13 +90,6 @@ export const createFormatter = (t: TFunction, language: LanguageCode, is24Hour: 
       return isSameDay(time, now)
         ? localTime
         : `${format(time, t('format.date.dayMonth'), { locale })} ${localTime}`;
-    },
-
-    formatRelativeDate: (date: string, today: string, style: DateStyle): string => {
-      if (date === today) {
-        return t('format.today');
-      }
-      return date === addDays(today, 1) ? t('format.tomorrow') : formatDate(date, style);
     },
 
     formatHijriDate: (date: string, offsetDays: number): string => {

@@ -117,6 +117,8 @@ export interface DisplayService {
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   /** Reloads the app when the platform needs that to change direction. */
   setLayoutDirection(direction: 'ltr' | 'rtl'): void;
+  /** Has the screen reader speak `message` after what it is already saying. */
+  announce(message: string): void;
   subscribeToReduceTransparency(listener: (isEnabled: boolean) => void): Unsubscribe;
 }
 

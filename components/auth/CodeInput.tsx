@@ -49,13 +49,14 @@ export const CodeInput = ({ value, error, onChange }: CodeInputProps) => {
         </View>
         <AppTextInput
           aria-label={t('auth.codeLabel')}
+          accessibilityHint={error}
           value={value}
           onChangeText={(text) => onChange(extractDigits(text).slice(0, SIGN_IN_CODE_LENGTH))}
           inputMode="numeric"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
           autoFocus
-          caretHidden
+
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -7,10 +7,11 @@ import { LIMITS } from '@/lib/api/limits';
 
 interface DisplayNameFieldProps {
   control: Control<{ displayName: string }>;
+  autoFocus?: boolean;
   onSubmit: () => void;
 }
 
-export const DisplayNameField = ({ control, onSubmit }: DisplayNameFieldProps) => {
+export const DisplayNameField = ({ control, autoFocus, onSubmit }: DisplayNameFieldProps) => {
   const { t } = useTranslation();
   const { createTextRules } = useFormRules();
   const limits = LIMITS.UserUpdate.displayName;
@@ -25,7 +26,7 @@ export const DisplayNameField = ({ control, onSubmit }: DisplayNameFieldProps) =
       maxLength={limits.maxLength}
       autoComplete="name"
       autoCapitalize="words"
-      autoFocus
+      autoFocus={autoFocus}
       returnKeyType="done"
       onSubmitEditing={onSubmit}
     />

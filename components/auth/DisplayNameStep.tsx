@@ -18,7 +18,7 @@ export const DisplayNameStep = () => {
 
   return (
     <AuthScreen title={t('auth.nameTitle')} subtitle={t('auth.nameSubtitle')}>
-      <DisplayNameField control={form.control} onSubmit={submit} />
+      <DisplayNameField control={form.control} autoFocus onSubmit={submit} />
       <ErrorNotice error={update.error} />
       <WriteButton label={t('common.continue')} isLoading={update.isPending} onPress={submit} />
       <Button variant="plain" isCompact label={t('auth.changeAddress')} onPress={signOut.mutate} />

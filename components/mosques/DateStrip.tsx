@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -34,7 +35,7 @@ export const DateStrip = ({ dates, today, selectedDate, onSelect }: DateStripPro
         return (
           <Touchable
             key={date}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={formatDate(date, 'long')}
             aria-selected={isSelected}
             onPress={() => {

@@ -10,6 +10,7 @@ import { CheckInAction } from '@/components/reservations/CheckInAction';
 import { SwitchTimeSheet } from '@/components/reservations/SwitchTimeSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { sizes, spacing } from '@/constants/theme';
 import { useClock, useClockSelector } from '@/contexts/ClockContext';
 import { useTimetable } from '@/hooks/useTimetable';
@@ -35,14 +36,18 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
   // A sheet closes by itself when a refetch shows that the reservation has ended.
   const openSheet = isActive(reservation) || status === 'waitlisted' ? chosenSheet : null;
   const sheetProps = { reservation, onClose: () => setChosenSheet(null) };
-  const buttonProps = { isCompact: canSwitch, isDisabled: isLocked, style: styles.button };
+  const buttonProps = {
+    isCompact: canSwitch,
+    isDisabled: isLocked,
+    style: [buttonRowStyles.other, styles.button],
+  };
 
   return (
     <View style={styles.actions}>
       {isActive(reservation) ? (
         <>
           <CheckInAction reservation={reservation} />
-          <View style={styles.buttons}>
+          <ButtonRow>
             <WriteButton
               {...buttonProps}
               variant="outlined"
@@ -63,7 +68,7 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
               label={t('reservations.cancel.action')}
               onPress={() => setChosenSheet('cancel')}
             />
-          </View>
+          </ButtonRow>
           {isLocked && (
             <AppText variant="footnote" color="textSecondary" isCentered>
               {t('reservations.locked')}
@@ -98,6 +103,6 @@ export const ReservationActions = ({ reservation }: ReservationActionsProps) => 
 const styles = StyleSheet.create({
   // At the bottom of a tall screen; on a short one they scroll, and never cover the QR code.
   actions: { marginTop: 'auto', gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, minHeight: sizes.control, paddingHorizontal: spacing.xs },
+
+  button: { minHeight: sizes.control, paddingHorizontal: spacing.sm },
 });

@@ -17,13 +17,13 @@ interface ReservationRowProps {
 
 export const ReservationRow = ({ reservation }: ReservationRowProps) => {
   const { t } = useTranslation();
-  const { formatDate, formatSessionTime, joinDetails } = useFormatter();
+  const { formatDate, formatSessionName, joinDetails } = useFormatter();
   const { id, session, mosque, spots, status, waitlistPosition } = reservation;
 
   return (
     <Row
       leading={
-        <Tile accessible aria-label={formatDate(session.date, 'long')} style={styles.date}>
+        <Tile style={styles.date}>
           <AppText variant="overline" color="textSecondary">
             {formatDate(session.date, 'weekdayShort')}
           </AppText>
@@ -33,7 +33,7 @@ export const ReservationRow = ({ reservation }: ReservationRowProps) => {
           </AppText>
         </Tile>
       }
-      title={joinDetails(t(`common.prayer.${session.prayer}`), formatSessionTime(session))}
+      title={formatSessionName(session)}
       subtitle={joinDetails(mosque.name, t('common.spots', { count: spots }))}
       onPress={() => router.push(`/reservation/${id}`)}
     >

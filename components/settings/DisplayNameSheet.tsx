@@ -22,6 +22,7 @@ export const DisplayNameSheet = ({ displayName, onClose }: DisplayNameSheetProps
     <FormSheet
       title={t('settings.nameTitle')}
       isDirty={form.formState.isDirty}
+      onOpen={() => form.setFocus('displayName')}
       onClose={onClose}
       footer={
         <>

@@ -38,12 +38,13 @@ export const ReminderSection = ({ user }: ReminderSectionProps) => {
           title={t('settings.remindMe')}
           trailing={
             <Switch
-              aria-label={t('settings.remindMe')}
+              accessibilityLabel={t('settings.remindMe')}
               value={isOn}
               disabled={isOffline || update.isPending}
               onValueChange={(remindersOn) => update.mutate({ remindersOn })}
               trackColor={{ false: colors.outline, true: tileColors.blue }}
               thumbColor={palettes.light.surface}
+              style={{ alignSelf: 'center' }}
             />
           }
         />

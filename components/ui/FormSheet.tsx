@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { DiscardPrompt } from '@/components/ui/DiscardPrompt';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
@@ -15,6 +16,7 @@ export const FormSheet = ({ isDirty, footer, ...sheetProps }: FormSheetProps) =>
     <Sheet
       {...sheetProps}
       shouldClose={() => {
+        Keyboard.dismiss();
         setIsConfirming(isDirty);
         return !isDirty;
       }}

@@ -39,7 +39,7 @@ export const Row = ({
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          <AppText variant="footnote" color="textSecondary">
             {subtitle}
           </AppText>
         )}

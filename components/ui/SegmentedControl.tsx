@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { playHaptic } from '@/lib/haptics';
@@ -30,7 +31,7 @@ export const SegmentedControl = <Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => {
@@ -43,6 +44,8 @@ export const SegmentedControl = <Value extends string>({
               variant={isSelected ? 'subheadStrong' : 'subhead'}
               color={isSelected ? 'text' : 'textSecondary'}
               isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </AppText>

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -14,16 +14,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetScroll } from '@/components/ui/SheetScroll';
 import { motion, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 const DISMISS_DISTANCE = 90;
+const OPEN_DURATION_MS = 300;
 const SLIDE_SPRING = { ...motion.spring, overshootClamping: true };
 
 export interface SheetProps {
   title: string;
   /** Called after the user dismisses the sheet. The parent then stops rendering it. */
   onClose: () => void;
+  /** Called once the sheet is up. Focus a field here: Android shows no keyboard for `autoFocus`. */
+  onOpen?: () => void;
   /** Called before a dismissal. Returning false keeps the sheet open. */
   shouldClose?: () => boolean;
   /** Stays visible under the scrolling content and above the keyboard. */
@@ -40,6 +44,7 @@ export interface SheetProps {
 export const Sheet = ({
   title,
   onClose,
+  onOpen,
   shouldClose = () => true,
   footer,
   isFullHeight = false,
@@ -53,8 +58,12 @@ export const Sheet = ({
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
 
+  const notifyOpen = useEffectEvent(() => onOpen?.());
+
   useEffect(() => {
     offset.set(withSpring(0, SLIDE_SPRING));
+    const timer = setTimeout(() => notifyOpen(), OPEN_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [offset]);
 
   const requestClose = () => {
@@ -121,12 +130,7 @@ export const Sheet = ({
             {isFullHeight ? (
               <View style={[styles.fill, styles.content]}>{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScroll contentStyle={styles.content}>{children}</SheetScroll>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>

@@ -30,6 +30,7 @@ export const TextField = ({
     <Field label={label} hint={hint} error={error} counter={counter}>
       <AppTextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -112,6 +112,7 @@ export const createFakeServices = (
         records.layoutDirection = direction;
         onDisplayChange?.();
       },
+      announce: (message) => records.announcements.push(message),
       subscribeToReduceTransparency: (listener) =>
         device.watchState('isReduceTransparencyEnabled', listener),
     },

@@ -26,6 +26,7 @@ export interface DeviceState {
 /** What the app has asked of the fake device services. Every value is JSON-serializable. */
 export interface DeviceRecords {
   permissionRequests: PermissionName[];
+  announcements: string[];
   sharedTexts: string[];
   /** `text` is the content decoded as UTF-8, with any byte order mark retained. */
   sharedFiles: { name: string; mimeType: string; text: string }[];
@@ -57,6 +58,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
 
 export const createDeviceRecords = (): DeviceRecords => ({
   permissionRequests: [],
+  announcements: [],
   sharedTexts: [],
   sharedFiles: [],
   reminders: [],

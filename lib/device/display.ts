@@ -40,6 +40,10 @@ export const createDisplayService = (
     applyLayoutDirection(direction, store).catch(crashReporter.recordError);
   },
 
+  announce(message) {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  },
+
   subscribeToReduceTransparency(listener) {
     AccessibilityInfo.isReduceTransparencyEnabled().then(listener, crashReporter.recordError);
     const subscription = AccessibilityInfo.addEventListener('reduceTransparencyChanged', listener);

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import type { Schemas } from '../api/routes';
 import { buildManagedMosque, buildPage } from '../factories';
 import {
@@ -45,7 +47,7 @@ describe('an administrator', () => {
     await pressButton('Roster');
 
     expect(getPathname()).toBe(`/admin/${mosque.id}`);
-    expect(await screen.findByRole('tab', { name: 'Roster' })).toBeSelected();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Roster' })).toBeSelected();
   });
 
   test('is not offered the operator lists', async () => {
@@ -120,7 +122,7 @@ describe('an operator', () => {
   test('searches all mosques', async () => {
     supplyMosques();
     await openAdminHome();
-    fireEvent.press(await screen.findByRole('tab', { name: 'All mosques' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'All mosques' }));
 
     await fillField('Search by name or area', 'noor');
     await advanceTime(500);

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { toInstant, TOMORROW, type TestUser } from '../api/testData';
 import { getMosquePath, getReservationPath } from '../screenPaths';
 import {
@@ -19,7 +21,7 @@ import {
 const openMosque = async (mosque: { id: string }, user?: TestUser) =>
   openApp(getMosquePath(mosque), user ?? (await data.createUser()));
 
-const findDateTabs = () => screen.findAllByRole('tab', { name: /January/ });
+const findDateTabs = () => screen.findAllByRole(TAB_ROLE, { name: /January/ });
 
 describe('header', () => {
   test('shows the name, address, countdown and both dates', async () => {
@@ -146,7 +148,7 @@ describe('date picker', () => {
     await openMosque(mosque);
     await findButton(/1:30 PM/);
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Saturday 16 January' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Saturday 16 January' }));
 
     expect(await findRow(/Fajr.*7:00 AM/)).toBeOnTheScreen();
     expect(screen.queryByText('1:30 PM')).not.toBeOnTheScreen();

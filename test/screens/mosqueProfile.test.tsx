@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import type { TestMosque } from '../api/testData';
 import { buildPage } from '../factories';
 import {
@@ -18,7 +20,7 @@ const UPDATE_ROUTE = 'PATCH /mosques/{mosqueId}';
 
 const openProfile = ({ id, admin }: TestMosque) => openApp(`/admin/${id}?tab=profile`, admin);
 
-const pressControl = async (role: 'tab' | 'radio', name: string | RegExp) => {
+const pressControl = async (role: string, name: string | RegExp) => {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 };
@@ -48,7 +50,7 @@ describe('access', () => {
     await openProfile(session.mosque);
 
     expect(await screen.findByText('Maryam')).toBeVisible();
-    expect(screen.queryByRole('tab', { name: 'Profile' })).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Profile' })).toBeNull();
   });
 });
 
@@ -56,7 +58,7 @@ describe('profile editor', () => {
   it('sends only the changed fields', async () => {
     await openProfile(await data.createMosque());
     await fillField('Spots per reservation', '٨');
-    await pressControl('tab', /\+1/);
+    await pressControl(TAB_ROLE, /\+1/);
 
     await pressButton('Save changes');
 
@@ -106,9 +108,9 @@ describe('profile editor', () => {
   it('keeps typed text across a change of tab', async () => {
     await openProfile(await data.createMosque());
     await fillField('Address', '3 Mill Lane');
-    await pressControl('tab', 'Schedule');
+    await pressControl(TAB_ROLE, 'Schedule');
 
-    await pressControl('tab', 'Profile');
+    await pressControl(TAB_ROLE, 'Profile');
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('3 Mill Lane');
   });
@@ -148,7 +150,7 @@ describe('profile editor', () => {
   it('asks before going back with unsaved text, also from another tab', async () => {
     await openProfile(await data.createMosque());
     await fillField('Address', '3 Mill Lane');
-    await pressControl('tab', 'Schedule');
+    await pressControl(TAB_ROLE, 'Schedule');
 
     await pressButton('Back');
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
+
 import { getRosterPath } from '../api/doorData';
 import { toInstant, TOMORROW, type TestSession } from '../api/testData';
 import {
@@ -52,7 +54,7 @@ describe('session chooser', () => {
     await data.createSession({ mosque: session.mosque, prayer: 'dhuhr', date: TOMORROW });
     await openRoster(session);
     await pressButton(/^Change prayer/);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Saturday 16 January' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Saturday 16 January' }));
 
     await chooseSession(/Dhuhr/);
 
@@ -67,7 +69,7 @@ describe('session chooser', () => {
     await pressButton(/^Change prayer/);
 
     expect(await screen.findAllByRole('radio')).toHaveLength(2);
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Schedule' })).toBeNull();
   });
 
   test('does not open tomorrow for a volunteer on a day with no session', async () => {
@@ -85,7 +87,7 @@ describe('session chooser', () => {
 
     await pressButton('Open schedule');
 
-    expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Schedule' })).toBeSelected();
   });
 });
 

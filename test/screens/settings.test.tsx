@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { loadCredentials } from '@/lib/credentials';
 
@@ -91,7 +92,7 @@ describe('reminder toggle', () => {
     await turnRemindersOff();
 
     expect(await screen.findByText(/Saff is busy/)).toBeOnTheScreen();
-    expect(getReminderSwitch()).toHaveProp('value', true);
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true);
   });
 
   test('a blocked permission leads to the system settings', async () => {

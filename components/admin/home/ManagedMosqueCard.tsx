@@ -6,15 +6,15 @@ import { MosqueStatusChip } from '@/components/mosques/MosqueStatusChip';
 import { MosqueTile } from '@/components/mosques/MosqueTile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { ChipRow } from '@/components/ui/Chip';
-import { Meter } from '@/components/ui/Meter';
+import { FigureMeter } from '@/components/ui/FigureMeter';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ManagedMosque, PrayerSession } from '@/lib/api/schema';
-
-const BUTTON_MIN_WIDTH = 110;
+import { getBookedSpots } from '@/lib/schedule';
 
 interface SessionCountProps {
   session: PrayerSession;
@@ -23,28 +23,17 @@ interface SessionCountProps {
 
 const SessionCount = ({ session, today }: SessionCountProps) => {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatSessionTime, joinDetails } = useFormatter();
-  const { capacity, spotsLeft } = session;
-  const bookedSpots = capacity - spotsLeft;
+  const { formatSessionTitle } = useFormatter();
+  const bookedSpots = getBookedSpots(session);
 
   return (
-    <View accessible style={styles.count}>
-      <AppText variant="subheadStrong">
-        {joinDetails(
-          t(`common.prayer.${session.prayer}`),
-          `${formatRelativeDate(session.date, today, 'short')} ${formatSessionTime(session)}`,
-        )}
-      </AppText>
-      <View style={styles.figure}>
-        <AppText variant="figure">{bookedSpots}</AppText>
-        <AppText variant="subhead" color="textSecondary">
-          {t('admin.ofCapacity', { count: capacity })}
-        </AppText>
-      </View>
-      <Meter
-        total={capacity}
+    <View style={styles.count}>
+      <AppText variant="subheadStrong">{formatSessionTitle(session, today)}</AppText>
+      <FigureMeter
+        figure={bookedSpots}
+        caption={t('admin.ofCapacity', { count: session.capacity })}
+        total={session.capacity}
         segments={[{ value: bookedSpots, color: 'primary' }]}
-        style={styles.meter}
       />
     </View>
   );
@@ -82,7 +71,7 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
               {t('admin.noSessions')}
             </AppText>
           )}
-          <View style={styles.buttons}>
+          <ButtonRow>
             {role !== 'volunteer' && (
               <Button
                 variant={currentSession ? 'tonal' : 'filled'}
@@ -90,7 +79,7 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
                 icon="calendar-outline"
                 label={t(currentSession ? 'admin.schedule' : 'admin.addTimes')}
                 onPress={() => router.push(`/admin/${id}?tab=schedule`)}
-                style={styles.button}
+                style={buttonRowStyles.other}
               />
             )}
             {currentSession && (
@@ -99,10 +88,10 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
                 icon="people-outline"
                 label={t('admin.roster')}
                 onPress={() => router.push(`/admin/${id}?tab=roster`)}
-                style={styles.button}
+                style={buttonRowStyles.other}
               />
             )}
-          </View>
+          </ButtonRow>
         </View>
       </RowGroup>
     </View>
@@ -113,8 +102,4 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.lg },
   body: { gap: spacing.lg, padding: spacing.lg },
   count: { gap: spacing.xs },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  meter: { height: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: BUTTON_MIN_WIDTH },
 });

@@ -17,6 +17,7 @@ export const FormFailureNotice = ({ error }: FormFailureNoticeProps) => {
 
   return isSubmitted && invalidCount > 0 ? (
     <Notice
+      isAlert
       tone="danger"
       icon="alert-circle"
       message={t('profile.invalidFields', { count: invalidCount })}

@@ -1,6 +1,5 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { FormFailureNotice } from '@/components/admin/profile/FormFailureNotice';
 import { GroupTitle } from '@/components/admin/profile/GroupTitle';
@@ -11,7 +10,7 @@ import { ScreenScroll } from '@/components/navigation/ScreenScroll';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { WriteButton } from '@/components/network/WriteButton';
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { useMosque } from '@/hooks/useMosques';
 import type { ProfileEditor } from '@/hooks/useProfileEditor';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -36,21 +35,21 @@ export const ProfilePanel = ({ mosqueId, role, today, editor }: ProfilePanelProp
   const footer = editor.isDirty && (
     <>
       <FormFailureNotice error={editor.update.error} />
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="outlined"
           label={t('common.discard')}
           isDisabled={editor.update.isPending}
           onPress={editor.discardChanges}
-          style={styles.discard}
+          style={buttonRowStyles.other}
         />
         <WriteButton
           label={t('common.saveChanges')}
           isLoading={editor.update.isPending}
           onPress={editor.saveChanges}
-          style={styles.save}
+          style={buttonRowStyles.main}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 
@@ -68,9 +67,3 @@ export const ProfilePanel = ({ mosqueId, role, today, editor }: ProfilePanelProp
     </FormProvider>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  discard: { flex: 1 },
-  save: { flex: 2 },
-});

@@ -21,7 +21,8 @@ export const ExportButton = ({ session }: ExportButtonProps) => {
   if (isPending) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         color={colors.primary}
         style={styles.spinner}
       />

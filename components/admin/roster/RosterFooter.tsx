@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { WalkInSheet } from '@/components/admin/roster/WalkInSheet';
 import { WalkInUndoNotice } from '@/components/admin/roster/WalkInUndoNotice';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { WriteButton } from '@/components/network/WriteButton';
+import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
-import { spacing } from '@/constants/theme';
 import { useAddWalkIn } from '@/hooks/useDoorMutations';
 import { isUnanswered } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
@@ -51,13 +50,13 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
               action={{ label: t('door.walkIn.review'), onPress: () => setIsAddingWalkIn(true) }}
             />
           )}
-          <View style={styles.buttons}>
+          <ButtonRow>
             <WriteButton
               variant="outlined"
               label={t('door.walkIn.label')}
               isDisabled={doorState !== 'open'}
               onPress={openSheet}
-              style={styles.secondary}
+              style={buttonRowStyles.other}
             />
             <WriteButton
               icon="scan-outline"
@@ -68,9 +67,9 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
                   params: { mosqueId: session.mosqueId, sessionId: session.id },
                 })
               }
-              style={styles.primary}
+              style={buttonRowStyles.main}
             />
-          </View>
+          </ButtonRow>
         </ScreenFooter>
       )}
       {isAddingWalkIn && (
@@ -88,9 +87,3 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  secondary: { flex: 3 },
-  primary: { flex: 5 },
-});

@@ -14,7 +14,6 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useClock } from '@/contexts/ClockContext';
 import { useDoorWeek } from '@/hooks/useDoorSessions';
-import { useDoorText } from '@/hooks/useDoorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
 import { selectTodaySessions } from '@/lib/doorSessions';
@@ -45,8 +44,7 @@ export const SessionChooserSheet = ({
 }: SessionChooserSheetProps) => {
   const { t } = useTranslation();
   const clock = useClock();
-  const { formatDate } = useFormatter();
-  const { formatSessionName } = useDoorText();
+  const { formatDate, formatSessionName } = useFormatter();
   const [firstDate, setFirstDate] = useState(today);
   const [date, setDate] = useState(isTodayOnly || initialDate < today ? today : initialDate);
   const weekQuery = useDoorWeek(mosqueId, firstDate);

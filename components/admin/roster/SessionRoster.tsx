@@ -13,6 +13,7 @@ import { useClockSelector } from '@/contexts/ClockContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDoorSession } from '@/hooks/useDoorSessions';
 import { useDoorText } from '@/hooks/useDoorText';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useRoster } from '@/hooks/useRoster';
 import { getErrorCode } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
@@ -38,7 +39,8 @@ export const SessionRoster = ({
   onShowCurrent,
 }: SessionRosterProps) => {
   const { t } = useTranslation();
-  const { formatDoorState, formatSessionTitle } = useDoorText();
+  const { formatDoorState } = useDoorText();
+  const { formatSessionTitle } = useFormatter();
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
   const sessionQuery = useDoorSession(sessionId, listedSession);

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ExportButton } from '@/components/admin/roster/ExportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { FigureMeter } from '@/components/ui/FigureMeter';
 import { Icon } from '@/components/ui/Icon';
-import { Meter } from '@/components/ui/Meter';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -23,26 +23,21 @@ const Figures = ({ totals, isBeforeCheckIn }: FiguresProps) => {
   const { capacity, bookedSpots, checkedInSpots, expectedSpots, spotsLeft } = totals;
   const figure = isBeforeCheckIn ? bookedSpots : checkedInSpots;
   const caption = isBeforeCheckIn
-    ? t('door.totals.reservedOf', { count: capacity })
+    ? t('admin.ofCapacity', { count: capacity })
     : t('door.totals.checkedInOf', { count: bookedSpots });
   // The light scheme's `primary` is too close to its `success` to tell the segments apart.
   const isLight = scheme === 'light';
 
   return (
     <View style={styles.figures}>
-      <View accessible aria-label={`${figure} ${caption}`} style={styles.headline}>
-        <AppText variant="figure">{figure}</AppText>
-        <AppText variant="subhead" color="textSecondary" style={styles.shrink}>
-          {caption}
-        </AppText>
-      </View>
-      <Meter
+      <FigureMeter
+        figure={figure}
+        caption={caption}
         total={capacity}
         segments={[
           { value: checkedInSpots, color: 'success' },
           { value: expectedSpots, color: isLight ? 'accent' : 'primary' },
         ]}
-        style={styles.meter}
       />
       <View style={styles.legend}>
         <AppText variant="footnote" color="success">
@@ -113,8 +108,6 @@ const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   figures: { gap: spacing.sm, marginTop: -spacing.xs },
-  headline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  meter: { height: spacing.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,12 +20,13 @@ interface CodeEntrySheetProps {
 
 export const CodeEntrySheet = ({ initialText, onSubmit, onClose }: CodeEntrySheetProps) => {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { text: initialText } });
+  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { text: initialText } });
   const submitForm = handleSubmit(({ text }) => onSubmit(text));
 
   return (
     <Sheet
       title={t('door.scanner.typeCode')}
+      onOpen={() => setFocus('text')}
       onClose={onClose}
       footer={<WriteButton label={t('door.checkIn')} onPress={submitForm} />}
     >
@@ -38,7 +39,7 @@ export const CodeEntrySheet = ({ initialText, onSubmit, onClose }: CodeEntryShee
         label={t('door.scanner.codeLabel')}
         hint={t('door.scanner.codeHint')}
         maxLength={LIMITS.DoorCheckIn.code.maxLength}
-        autoFocus
+
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -17,6 +17,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDoorText } from '@/hooks/useDoorText';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useScanner } from '@/hooks/useScanner';
 import { useScannerCamera } from '@/hooks/useScannerCamera';
@@ -43,7 +44,8 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
   const paddingBottom = useBottomPadding(false);
   const today = useClockSelector((now) => getMosqueToday(mosque, now));
   const doorState = useClockSelector((now) => getDoorState(session, now));
-  const { formatDoorState, formatSessionName, formatSessionTitle } = useDoorText();
+  const { formatDoorState } = useDoorText();
+  const { formatSessionName, formatSessionTitle } = useFormatter();
   const getResultText = useScanResultText(session, today);
   const [isTyping, setIsTyping] = useState(false);
   const [typedText, setTypedText] = useState('');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AddSessionSheet } from '@/components/admin/schedule/AddSessionSheet';
 import { CopyWeekSheet } from '@/components/admin/schedule/CopyWeekSheet';
@@ -9,7 +8,7 @@ import { WeekList } from '@/components/admin/schedule/WeekList';
 import { WeekNavigator } from '@/components/admin/schedule/WeekNavigator';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { WriteButton } from '@/components/network/WriteButton';
-import { spacing } from '@/constants/theme';
+import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { SCHEDULE_QUERY_KEY, useWeekSessions } from '@/hooks/useSchedule';
 import type { PrayerSession } from '@/lib/api/schema';
@@ -78,23 +77,23 @@ export const SchedulePanel = ({
         onShowWeek={onChangeWeek}
       />
       <ScreenFooter>
-        <View style={styles.actions}>
+        <ButtonRow>
           {(canCopy || !query.data) && (
             <WriteButton
               variant="outlined"
               label={t(isEmpty ? 'schedule.copy.previousAction' : 'schedule.copy.action')}
               isDisabled={!canCopy}
               onPress={() => setSheet({ type: 'copy', sourceWeekStart })}
-              style={styles.copy}
+              style={buttonRowStyles.other}
             />
           )}
           <WriteButton
             variant={isEmpty ? 'outlined' : 'filled'}
             label={t('schedule.add.action')}
             onPress={() => setSheet({ type: 'add', date: weekStart > today ? weekStart : today })}
-            style={styles.add}
+            style={buttonRowStyles.main}
           />
-        </View>
+        </ButtonRow>
       </ScreenFooter>
       {sheet?.type === 'add' && (
         <AddSessionSheet
@@ -127,9 +126,3 @@ export const SchedulePanel = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  copy: { flexGrow: 1, flexShrink: 1 },
-  add: { flexGrow: 2, flexShrink: 1 },
-});

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FigureMeter } from '@/components/ui/FigureMeter';
 import { IconTile } from '@/components/ui/IconTile';
-import { Meter } from '@/components/ui/Meter';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
@@ -52,21 +52,14 @@ export const SessionOverview = ({
           )}
         </View>
         {isScheduled(session) ? (
-          <>
-            <View accessible style={styles.count}>
-              <AppText variant="figure">{bookedSpots}</AppText>
-              <AppText variant="subhead" color="textSecondary">
-                {t(hasEnded ? 'schedule.session.attended' : 'schedule.session.reserved', {
-                  count: capacity,
-                })}
-              </AppText>
-            </View>
-            <Meter
-              total={capacity}
-              segments={[{ value: bookedSpots, color: 'primary' }]}
-              style={styles.meter}
-            />
-          </>
+          <FigureMeter
+            figure={bookedSpots}
+            caption={t(hasEnded ? 'schedule.session.attended' : 'admin.ofCapacity', {
+              count: capacity,
+            })}
+            total={capacity}
+            segments={[{ value: bookedSpots, color: 'primary' }]}
+          />
         ) : (
           <Chip
             tone="danger"
@@ -123,8 +116,6 @@ export const SessionOverview = ({
 };
 
 const styles = StyleSheet.create({
-  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  meter: { height: sizes.meter * 2 },
   chip: { alignSelf: 'flex-start' },
   footnote: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
 });
