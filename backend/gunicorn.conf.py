@@ -1,5 +1,6 @@
 """Read by gunicorn from the working directory. WEB_CONCURRENCY sets the number of workers."""
 
+import gc
 import os
 
 from saff.config import ListenSettings, load_settings
@@ -29,3 +30,8 @@ forwarded_allow_ips = ""
 
 # gunicorn's access log would record query strings; the application writes its own.
 accesslog = None
+
+
+def when_ready(server: object) -> None:
+    # Otherwise each full collection scans the preloaded modules, and pauses a request meanwhile.
+    gc.freeze()
