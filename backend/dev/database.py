@@ -14,6 +14,10 @@ from saff.core.database import parse_database_url
 from saff.core.models import User
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+TERMINATE_OWN_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user AND backend_type = 'client backend'"
+)
 
 
 @contextmanager
@@ -36,7 +40,10 @@ def create_database(url: URL) -> None:
 
 
 def drop_database(url: URL) -> None:
-    execute_on_server(url, "DROP DATABASE {name} WITH (FORCE)")
+    # WITH (FORCE) needs a superuser while autovacuum is connected; a plain DROP stops autovacuum.
+    with connect(url.set(database="postgres")) as connection:
+        connection.execute(TERMINATE_OWN_CONNECTIONS, {"name": url.database})
+    execute_on_server(url, "DROP DATABASE {name}")
 
 
 def build_alembic_config(connection: Connection) -> Config:
