@@ -15,10 +15,7 @@ const createOpenDoor = async (app: AppDriver, data: TestData, displayName = 'Ais
   return { session, reservation, admin: session.mosque.admin };
 };
 
-test('acceptance check 8: the first scan checks in, and the second is refused', async ({
-  app,
-  data,
-}) => {
+test('the first scan checks in, and the second is refused', async ({ app, data }) => {
   const { session, reservation, admin } = await createOpenDoor(app, data);
   await app.open(getRosterPath(session), admin);
   await app.getButton('Scan codes').click();

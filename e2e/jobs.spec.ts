@@ -19,11 +19,7 @@ const enablePush = async ({ device, page }: AppDriver) => {
 const getPushes = async (server: RealServer, pushToken: string) =>
   (await server.getOutbox()).pushes.filter(({ token }) => token === pushToken);
 
-test('acceptance 9: the job marks a no-show 31 minutes after the start', async ({
-  app,
-  data,
-  server,
-}) => {
+test('the job marks a no-show 31 minutes after the start', async ({ app, data, server }) => {
   const { user, reservation } = await data.createReservation({ localTime: '13:30' });
 
   await app.setTime(toInstant('14:01'));

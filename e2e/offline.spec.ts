@@ -18,10 +18,7 @@ const openAndCache = async (app: AppDriver, data: TestData, path: string) => {
 // The banner's time comes from the browser's clock, which keeps running from this instant.
 test.beforeEach(({ page }) => page.clock.install({ time: toInstant('11:41') }));
 
-test('acceptance 11: offline, the list has the banner and Cancel needs a connection', async ({
-  app,
-  data,
-}) => {
+test('offline, the list has the banner and Cancel needs a connection', async ({ app, data }) => {
   await openAndCache(app, data, '/');
 
   await app.device.setConnected(false);

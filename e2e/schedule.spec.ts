@@ -10,7 +10,7 @@ const listSessions = async ({ id, admin }: TestMosque, date: string, days = 1) =
     })
   ).items;
 
-test('check 12: a capacity below the booked spots is refused', async ({ app, data }) => {
+test('a capacity below the booked spots is refused', async ({ app, data }) => {
   const session = await data.createSession({ capacity: 50 });
   await data.bookSpots(session, 30);
   await app.open(`/admin/${session.mosqueId}?tab=schedule`, session.mosque.admin);

@@ -33,12 +33,11 @@ export const useDoorSession = (sessionId: string, listedSession?: PrayerSession)
     queryKey: doorKeys.session(sessionId),
     queryFn: () => getSession(client, sessionId),
     initialData: listedSession,
-    staleTime: 0,
     refetchInterval: ({ state }) => (state.data ? SESSION_POLL_INTERVAL_MS : false),
   });
 };
 
-/** The session that the roster shows. It starts as the current one and changes only on request. */
+/** The session that the roster shows. Without `initialSessionId`, the one that is current on opening. */
 export const useSessionSelection = (mosque: Mosque, role: Role, initialSessionId?: string) => {
   const clock = useClock();
   const today = useClockSelector((now) => getMosqueToday(mosque, now));
@@ -61,6 +60,5 @@ export const useSessionSelection = (mosque: Mosque, role: Role, initialSessionId
     sessions: listAccessibleSessions(clock.getTime()),
     currentId,
     selectedId: selectedId ?? currentId,
-    selectSession: setSelectedId,
   };
 };

@@ -35,7 +35,8 @@ export const useMosqueList = (searchText: string) => {
       listMosques(client, { q: serverSearchText || undefined, cursor, ...position }),
     select: (data) =>
       flattenPages(data).filter(
-        ({ name, area }) => !isOffline || matchesSearch(`${name} ${area}`, searchText),
+        ({ name, area, addressText }) =>
+          !isOffline || matchesSearch(`${name} ${area} ${addressText}`, searchText),
       ),
     enabled: position !== undefined,
     placeholderData: keepPreviousData,

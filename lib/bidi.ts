@@ -3,6 +3,8 @@ export type Direction = 'ltr' | 'rtl';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+/** Keeps a sign before its digit in right-to-left text. */
+export const LEFT_TO_RIGHT_MARK = '\u200E';
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
 const RTL_CHARACTER_PATTERN = /[\u0590-\u08FF\u200F]/;

@@ -1,7 +1,4 @@
-const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;
-
-const normalizeSearchText = (text: string): string =>
-  text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase();
+import { matchesSearch } from '@/lib/search';
 
 /** Splits `America/Argentina/Buenos_Aires` into `Buenos Aires` and `America, Argentina`. */
 export const splitTimezone = (timezone: string): { city: string; region: string } => {
@@ -15,10 +12,7 @@ export const searchTimezones = (
   searchText: string,
   preferredTimezones: string[],
 ): string[] => {
-  const words = normalizeSearchText(searchText).split(/\s+/);
-  const matches = timezones.filter((timezone) =>
-    words.every((word) => timezone.toLowerCase().includes(word)),
-  );
+  const matches = timezones.filter((timezone) => matchesSearch(timezone, searchText));
   return [
     ...matches.filter((timezone) => preferredTimezones.includes(timezone)),
     ...matches.filter((timezone) => !preferredTimezones.includes(timezone)),

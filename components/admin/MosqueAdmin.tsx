@@ -27,7 +27,7 @@ interface MosqueAdminProps {
   role: Role;
 }
 
-/** Holds the profile's input and the schedule's week, so that both outlast a change of tab. */
+/** Holds the profile's input, the schedule's week and the roster's session across changes of tab. */
 export const MosqueAdmin = ({ mosque, role }: MosqueAdminProps) => {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ tab?: string; sessionId?: string }>();
@@ -51,7 +51,7 @@ export const MosqueAdmin = ({ mosque, role }: MosqueAdminProps) => {
           <SegmentedControl
             options={TABS.map((value) => ({ value, label: t(`schedule.frame.tab.${value}`) }))}
             value={tab}
-            onChange={showTab}
+            onChange={(nextTab) => showTab(nextTab, params.sessionId)}
           />
         </View>
       )}
@@ -73,6 +73,7 @@ export const MosqueAdmin = ({ mosque, role }: MosqueAdminProps) => {
           mosque={mosque}
           role={role}
           initialSessionId={params.sessionId}
+          onSelectSession={(sessionId) => showTab('roster', sessionId)}
           onOpenSchedule={isVolunteer ? undefined : () => showTab('schedule')}
         />
       )}

@@ -18,7 +18,6 @@ export const EmailStep = ({ initialEmail, onCodeSent }: EmailStepProps) => {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { email: initialEmail } });
   const codeRequest = useRequestSignInCode();
-  const isAddressRejected = getErrorCode(codeRequest.error) === 'VALIDATION_FAILED';
 
   const submit = form.handleSubmit((values) => {
     if (codeRequest.isPending) {
@@ -37,7 +36,7 @@ export const EmailStep = ({ initialEmail, onCodeSent }: EmailStepProps) => {
 
   return (
     <AuthScreen isOpening title={t('auth.appName')} subtitle={t('auth.tagline')}>
-      <ErrorNotice error={isAddressRejected ? null : codeRequest.error} />
+      <ErrorNotice error={form.formState.errors.email ? null : codeRequest.error} />
       <EmailField control={form.control} isOwnAddress onSubmit={submit} />
       <Button
         label={t(isUnanswered(codeRequest.error) ? 'common.tryAgain' : 'auth.sendCode')}

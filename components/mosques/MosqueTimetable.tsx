@@ -19,6 +19,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useClock, useClockSelector } from '@/contexts/ClockContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRefetchAt } from '@/hooks/useRefetchAt';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useShareTimes } from '@/hooks/useSharing';
@@ -34,14 +35,16 @@ const HERO_MIN_HEIGHT = 144;
 
 interface MosqueTimetableProps {
   mosque: Mosque;
+  refetchMosque: () => Promise<unknown>;
 }
 
-export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
+export const MosqueTimetable = ({ mosque, refetchMosque }: MosqueTimetableProps) => {
   const { t } = useTranslation();
   const { formatDate, formatHijriDate, joinDetails } = useFormatter();
   const clock = useClock();
+  const isOffline = useIsOffline();
   const query = useTimetable(mosque.id);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchMosque()]));
   const paddingBottom = useBottomPadding(false);
   const shareTimes = useShareTimes(mosque);
   const [chosenDate, setChosenDate] = useState('');
@@ -53,6 +56,8 @@ export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
   const nextSession = sessions.find(({ id }) => id === nextSessionId);
   const date = chosenDate > today ? chosenDate : today;
   const daySessions = selectDaySessions(sessions, date, today, clock.getTime());
+  // A timetable that was stored some days ago lacks the last bookable days.
+  const isDayLoaded = query.data && !(isOffline && date > (sessions.at(-1)?.date ?? ''));
   const zoneLabel = daySessions[0] && getZoneLabel(daySessions[0]);
 
   const header = (
@@ -121,7 +126,7 @@ export const MosqueTimetable = ({ mosque }: MosqueTimetableProps) => {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query.data ? (
+          isDayLoaded ? (
             emptyState
           ) : (
             <QueryFallback query={query} skeleton={<SkeletonRows hasTile={false} />} />

@@ -25,7 +25,7 @@ interface SessionRowProps {
 
 export const SessionRow = ({ session, mosqueStatus }: SessionRowProps) => {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const { formatSessionTime } = useFormatter();
   const state = useClockSelector((now) => getSessionState(session, mosqueStatus, now));
   const path = getPath(session, state);
   const heldTime = state === 'groupHeld' ? session.groupReservation?.localTime : undefined;
@@ -33,7 +33,7 @@ export const SessionRow = ({ session, mosqueStatus }: SessionRowProps) => {
   return (
     <SessionRowLayout
       session={session}
-      detail={heldTime && t('timetable.bookedFor', { time: formatTime(heldTime) })}
+      detail={heldTime && t('timetable.bookedFor', { time: formatSessionTime(session, heldTime) })}
       isGreyed={state !== 'reserved' && state !== 'available'}
       isHighlighted={state === 'reserved'}
       onPress={path ? () => router.push(path) : undefined}

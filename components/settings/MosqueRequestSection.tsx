@@ -5,19 +5,24 @@ import { MosqueStatusChip } from '@/components/mosques/MosqueStatusChip';
 import { AppText } from '@/components/ui/AppText';
 import { ChipRow } from '@/components/ui/Chip';
 import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { MosqueRequest, User } from '@/lib/api/schema';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import type { useMosqueRequests } from '@/hooks/useMe';
+import type { User } from '@/lib/api/schema';
 import { getMosqueRole } from '@/lib/roles';
 
 interface MosqueRequestSectionProps {
   user: User;
-  requests: MosqueRequest[];
+  requestsQuery: ReturnType<typeof useMosqueRequests>;
 }
 
-export const MosqueRequestSection = ({ user, requests }: MosqueRequestSectionProps) => {
+export const MosqueRequestSection = ({ user, requestsQuery }: MosqueRequestSectionProps) => {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const requests = requestsQuery.data ?? [];
   const hasPendingRequest = requests.some(({ status }) => status === 'pending');
 
   return (
@@ -49,6 +54,16 @@ export const MosqueRequestSection = ({ user, requests }: MosqueRequestSectionPro
           onPress={() => router.push('/register-mosque')}
         />
       </RowGroup>
+      {requestsQuery.isError && !isOffline && (
+        <Notice
+          icon="alert-circle-outline"
+          message={t('settings.requestsFailed')}
+          action={{ label: t('common.tryAgain'), onPress: requestsQuery.refetch }}
+        />
+      )}
+      {requestsQuery.isPending && isOffline && (
+        <Notice icon="cloud-offline-outline" message={t('settings.requestsOffline')} />
+      )}
     </Section>
   );
 };

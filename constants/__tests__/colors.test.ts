@@ -1,3 +1,4 @@
+import { resultAppearances } from '@/components/admin/scanner/resultAppearances';
 import { palettes, skyColors, tileColors, tones, type ColorName } from '@/constants/colors';
 
 const MINIMUM_TEXT_CONTRAST = 4.5;
@@ -63,3 +64,10 @@ test.each(Object.entries(tileColors))('an icon is visible on the %s tile', (_, t
     MINIMUM_GRAPHIC_CONTRAST,
   );
 });
+
+test.each(Object.entries(resultAppearances))(
+  'the %s scan result is legible',
+  (_, { fill, scheme }) => {
+    expect(getContrast(palettes[scheme].text, fill)).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
+  },
+);

@@ -32,12 +32,16 @@ const runPython = (args: string[], environment: Environment) =>
     env: { ...process.env, ...environment },
   });
 
-/** Returns the address of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
-const getDatabaseUrl = (databaseName: string): string => {
+/** Returns the address of a database that does not exist yet, on the server of DATABASE_URL. */
+export const createDatabaseUrl = (): string => {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
-  url.pathname = `/${databaseName}`;
+  const prefix = process.env.E2E_DATABASE_PREFIX ?? 'saff_e2e';
+  url.pathname = `/${prefix}_${randomBytes(4).toString('hex')}`;
   return url.href;
 };
+
+export const dropDatabase = (databaseUrl: string) =>
+  runPython(['-c', DROP_DATABASE_SOURCE], { DATABASE_URL: databaseUrl });
 
 const isHealthy = (url: string): Promise<boolean> =>
   fetch(`${url}/health`).then(
@@ -73,13 +77,12 @@ const startServerProcess = async (args: string[], environment: Environment) => {
 
 /** Starts the dev server on a new database, which `stop` drops. */
 export const startBackend = async ({ isEmpty = false } = {}): Promise<Backend> => {
-  const databasePrefix = process.env.E2E_DATABASE_PREFIX ?? 'saff_e2e';
-  const databaseUrl = getDatabaseUrl(`${databasePrefix}_${randomBytes(4).toString('hex')}`);
+  const databaseUrl = createDatabaseUrl();
   const environment = { DATABASE_URL: databaseUrl };
   const server = await startServerProcess(isEmpty ? ['dev', '--empty'] : ['dev'], environment);
   const stop = async () => {
     await server.stop();
-    await runPython(['-c', DROP_DATABASE_SOURCE], environment);
+    await dropDatabase(databaseUrl);
   };
   return { url: server.url, databaseUrl, stop };
 };

@@ -8,6 +8,7 @@ import {
   advanceTime,
   data,
   fillField,
+  findButton,
   getPathname,
   openApp,
   pressButton,
@@ -48,6 +49,17 @@ describe('an administrator', () => {
 
     expect(getPathname()).toBe(`/admin/${mosque.id}`);
     expect(await screen.findByRole(TAB_ROLE, { name: 'Roster' })).toBeSelected();
+  });
+
+  test('reaches the roster of the session that the card counts', async () => {
+    const mosque = await data.createMosque();
+    const currentSession = await data.createSession({ mosque, date: '2027-01-29' });
+    supplyMosques(buildManagedMosque(mosque, { currentSession }));
+    await openApp('/admin', mosque.admin);
+
+    await pressButton('Roster');
+
+    expect(await findButton(/Change prayer.*29 Jan/)).toBeOnTheScreen();
   });
 
   test('is not offered the operator lists', async () => {

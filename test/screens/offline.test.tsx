@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { formatCheckInCode } from '@/lib/format';
 
-import { toInstant } from '../api/testData';
+import { toInstant, TOMORROW } from '../api/testData';
 import {
   advanceTime,
   data,
@@ -40,6 +40,16 @@ describe('a cold start without a network', () => {
     await restartOffline('/');
 
     expect(await screen.findByText('Masjid al-Falah')).toBeVisible();
+  });
+
+  test('does not claim that a day it never loaded has no times', async () => {
+    const { session } = await syncReservation('/mosque/:mosqueId');
+    setTime(toInstant('09:00', TOMORROW));
+
+    await restartOffline(`/mosque/${session.mosque.id}`);
+
+    expect(await screen.findByText('Needs a connection')).toBeVisible();
+    expect(screen.queryByText('No times for this day')).toBeNull();
   });
 
   test('states the time of the last update, not the time of the launch', async () => {

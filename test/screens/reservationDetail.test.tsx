@@ -23,6 +23,13 @@ describe('pass', () => {
     expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(reservation.checkInCode);
   });
 
+  test('a screen reader spells the code out', async () => {
+    const { reservation } = await openNewReservation();
+
+    const characters = [...reservation.checkInCode!].join(', ');
+    expect(screen.getByLabelText(`Check-in code: ${characters}`)).toBeOnTheScreen();
+  });
+
   test('shows the date, time, status and note', async () => {
     await openNewReservation({ attendeeNote: 'Yusuf' });
 

@@ -44,6 +44,20 @@ describe('form', () => {
     expect(screen.getByText('6:00 PM CET')).toBeOnTheScreen();
   });
 
+  test('a limit that was lowered meanwhile lowers the stepper after the refusal', async () => {
+    const session = await data.createSession();
+    await openReserveSpot(session);
+    await pressButton('Increase');
+    await session.mosque.admin.request('PATCH /mosques/{mosqueId}', {
+      path: { mosqueId: session.mosque.id },
+      body: { maxSpotsPerBooking: 1 },
+    });
+
+    await pressButton('Reserve 2 spots');
+
+    expect(await findButton('Reserve 1 spot')).toBeOnTheScreen();
+  });
+
   test('the stepper cannot go below 1', async () => {
     await openReserveSpot(await data.createSession());
 

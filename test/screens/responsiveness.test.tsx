@@ -72,6 +72,18 @@ test.each(SCREENS)('$name opens with at most two requests', async ({ open }) => 
   expect(server.getRequestCount()).toBeLessThanOrEqual(MAX_REQUEST_COUNT);
 });
 
+test('Reserve Spot opens from the cache with at most two requests', async () => {
+  await pressButton(/Small Heath/);
+  await advanceTime(MINUTE_MS);
+  server.stall('GET /mosques/{mosqueId}/sessions');
+  server.clearRequestLog();
+
+  await pressButton(/^Asr/);
+
+  expect(screen.getByText('Reserve 1 spot')).toBeOnTheScreen();
+  expect(server.getRequestCount()).toBeLessThanOrEqual(MAX_REQUEST_COUNT);
+});
+
 test("the next prayer's countdown does not re-render the mosque rows", async () => {
   const renderTile = jest.spyOn(mosqueTileModule, 'MosqueTile');
 

@@ -38,6 +38,17 @@ describe('session chooser', () => {
     expect(await screen.findByText('Jumu’ah · Today 2:30 PM')).toBeOnTheScreen();
   });
 
+  test('keeps the chosen session across a change of tab', async () => {
+    await openRoster(await createTwoSessions());
+    await pressButton(/^Change prayer/);
+    await chooseSession(/2:30 PM/);
+
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Schedule' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Roster' }));
+
+    expect(await screen.findByText('Jumu’ah · Today 2:30 PM')).toBeOnTheScreen();
+  });
+
   test('keeps its session when the window closes, and offers the next', async () => {
     await openRoster(await createTwoSessions());
     await screen.findByText('No reservations yet');

@@ -139,6 +139,15 @@ test('a rejected registration request shows its reason', async () => {
   expect(screen.getByText('Already listed.')).toBeOnTheScreen();
 });
 
+test('registration requests that fail to load offer a retry', async () => {
+  server.fail('GET /me/mosque-requests', 'SERVICE_UNAVAILABLE');
+
+  await openSettings();
+
+  expect(await screen.findByText('Your registration requests did not load.')).toBeOnTheScreen();
+  expect(await findButton('Try again')).toBeOnTheScreen();
+});
+
 describe('account', () => {
   const signOut = async () => {
     await pressButton('Sign out');

@@ -103,7 +103,7 @@ test('the same party keeps its idempotency key after a retry fails', async () =>
   server.fail(ADD_ROUTE, 'SERVICE_UNAVAILABLE');
   await pressButton('Try again');
 
-  await pressButton('Add 3 people');
+  await pressButton('Try again');
 
   expect(server.getRequests(ADD_ROUTE)).toHaveLength(3);
   expect(getKeyCount()).toBe(1);

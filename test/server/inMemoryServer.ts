@@ -38,7 +38,7 @@ const applyTimeout = (response: Promise<AxiosResponse>, config: InternalAxiosReq
     response.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
-/** The specification's routes as an axios adapter. Its clock follows `Date.now()` until set. */
+/** The API's core routes as an axios adapter. Its clock follows `Date.now()` until set. */
 export class InMemoryServer implements TestServer {
   readonly api = {
     baseUrl: 'https://api.example.com',

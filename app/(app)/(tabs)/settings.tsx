@@ -42,7 +42,7 @@ export default function SettingsScreen() {
           <QueryFallback query={userQuery} skeleton={<SkeletonRows rowCount={2} />} />
         )}
         <AppearanceSection />
-        {user && <MosqueRequestSection user={user} requests={requestsQuery.data ?? []} />}
+        {user && <MosqueRequestSection user={user} requestsQuery={requestsQuery} />}
         <AboutSection />
         <AccountSection />
       </ScreenScroll>

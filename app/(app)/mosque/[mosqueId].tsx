@@ -14,7 +14,7 @@ export default function MosqueDetailScreen() {
   useRefetchAt(query.data?.todayEndsAt, query.refetch);
 
   return query.data ? (
-    <MosqueTimetable mosque={query.data} />
+    <MosqueTimetable mosque={query.data} refetchMosque={query.refetch} />
   ) : (
     <FallbackScreen
       title={t('timetable.title')}

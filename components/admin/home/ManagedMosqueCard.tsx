@@ -48,6 +48,12 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
   const { joinDetails } = useFormatter();
   const { id, name, role, status, currentSession } = mosque;
 
+  const openRoster = (session: PrayerSession) => {
+    // A volunteer can open only today's sessions.
+    const isAccessible = role !== 'volunteer' || session.date <= mosque.today;
+    router.push(`/admin/${id}?tab=roster${isAccessible ? `&sessionId=${session.id}` : ''}`);
+  };
+
   return (
     <View style={styles.card}>
       <RowGroup>
@@ -87,7 +93,7 @@ export const ManagedMosqueCard = ({ mosque }: ManagedMosqueCardProps) => {
                 isCompact
                 icon="people-outline"
                 label={t('admin.roster')}
-                onPress={() => router.push(`/admin/${id}?tab=roster`)}
+                onPress={() => openRoster(currentSession)}
                 style={buttonRowStyles.other}
               />
             )}

@@ -7,12 +7,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useFormRules } from '@/hooks/useFormRules';
 import { LIMITS } from '@/lib/api/limits';
+import { LEFT_TO_RIGHT_MARK } from '@/lib/bidi';
 import type { ProfileValues } from '@/lib/mosqueForm';
 
 const { maxSpotsPerBooking, checkInRadiusM, hijriOffsetDays } = LIMITS.MosqueUpdate;
-
-/** Keeps a sign before its digit in right-to-left text. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const HIJRI_OFFSET_OPTIONS = Array.from(
   { length: hijriOffsetDays.maximum - hijriOffsetDays.minimum + 1 },

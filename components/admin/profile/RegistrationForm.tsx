@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useFormRules } from '@/hooks/useFormRules';
 import { useDeviceTimezone, useRegisterMosque } from '@/hooks/useMosqueProfile';
-import { isUnanswered } from '@/lib/api/errors';
+import { mayHaveBeenSaved } from '@/lib/api/errors';
 import type { Mosque } from '@/lib/api/schema';
 import { parseMosqueDetails, type MosqueDetailValues } from '@/lib/mosqueForm';
 
@@ -41,7 +41,7 @@ export const RegistrationForm = ({ onRegistered }: RegistrationFormProps) => {
       <ScreenScroll
         footer={
           <>
-            {isUnanswered(registration.error) ? (
+            {mayHaveBeenSaved(registration.error) ? (
               <Notice
                 isAlert
                 tone="accent"

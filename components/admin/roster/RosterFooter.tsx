@@ -9,7 +9,7 @@ import { WriteButton } from '@/components/network/WriteButton';
 import { ButtonRow, buttonRowStyles } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { useAddWalkIn } from '@/hooks/useDoorMutations';
-import { isUnanswered } from '@/lib/api/errors';
+import { mayHaveBeenSaved } from '@/lib/api/errors';
 import type { PrayerSession } from '@/lib/api/schema';
 import { canStillCheckIn, type DoorState } from '@/lib/doorSessions';
 
@@ -26,7 +26,7 @@ export const RosterFooter = ({ session, doorState, spotsLeft, isHidden }: Roster
   const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
   // It outlives the sheet, so that a request with no answer can still be retried with its key.
   const addWalkIn = useAddWalkIn(session.id);
-  const isUnresolved = isUnanswered(addWalkIn.error);
+  const isUnresolved = mayHaveBeenSaved(addWalkIn.error);
 
   const openSheet = () => {
     if (!isUnresolved && !addWalkIn.isPending) {

@@ -15,6 +15,7 @@ interface RosterPanelProps {
   mosque: Mosque;
   role: Role;
   initialSessionId?: string;
+  onSelectSession: (sessionId: string) => void;
   onOpenSchedule?: () => void;
 }
 
@@ -23,10 +24,11 @@ export const RosterPanel = ({
   mosque,
   role,
   initialSessionId,
+  onSelectSession,
   onOpenSchedule,
 }: RosterPanelProps) => {
   const { t } = useTranslation();
-  const { today, weekQuery, sessions, currentId, selectedId, selectSession } = useSessionSelection(
+  const { today, weekQuery, sessions, currentId, selectedId } = useSessionSelection(
     mosque,
     role,
     initialSessionId,
@@ -47,7 +49,7 @@ export const RosterPanel = ({
           canExport={!isVolunteer}
           onChooseSession={openChooser}
           onShowCurrent={
-            currentId && currentId !== selectedId ? () => selectSession(currentId) : undefined
+            currentId && currentId !== selectedId ? () => onSelectSession(currentId) : undefined
           }
         />
       );
@@ -91,7 +93,7 @@ export const RosterPanel = ({
           initialDate={sessions.find(({ id }) => id === selectedId)?.date ?? today}
           selectedId={selectedId}
           onSelect={(sessionId) => {
-            selectSession(sessionId);
+            onSelectSession(sessionId);
             setIsChoosing(false);
           }}
           onClose={() => setIsChoosing(false)}

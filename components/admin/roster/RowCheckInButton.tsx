@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useServices } from '@/contexts/ServicesContext';
 import { useDoorCheckIn, useIsCheckingIn } from '@/hooks/useDoorMutations';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useShowErrorToast } from '@/hooks/useShowErrorToast';
@@ -23,6 +24,7 @@ export const RowCheckInButton = ({
   style,
 }: RowCheckInButtonProps) => {
   const { t } = useTranslation();
+  const { display } = useServices();
   const isOffline = useIsOffline();
   const showErrorToast = useShowErrorToast();
   const { mutateAsync: checkIn } = useDoorCheckIn(sessionId);
@@ -33,7 +35,7 @@ export const RowCheckInButton = ({
     try {
       await checkIn(code);
       playHaptic('success');
-      AccessibilityInfo.announceForAccessibility(t('door.roster.checkedInAnnouncement', { name }));
+      display.announce(t('door.roster.checkedInAnnouncement', { name }));
     } catch (error) {
       showErrorToast(name, error);
     }

@@ -15,10 +15,11 @@ import { spacing } from '@/constants/theme';
 import { useClock } from '@/contexts/ClockContext';
 import { useDoorWeek } from '@/hooks/useDoorSessions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatWeek } from '@/hooks/useFormatWeek';
 import type { PrayerSession } from '@/lib/api/schema';
 import { selectTodaySessions } from '@/lib/doorSessions';
-import { addDays, listDates } from '@/lib/localDate';
-import { WEEK_DAY_COUNT } from '@/lib/schedule';
+import { listDates } from '@/lib/localDate';
+import { addWeeks, getBookedSpots, WEEK_DAY_COUNT } from '@/lib/schedule';
 
 /** Six rows, so that the days stay under the finger when a day has fewer sessions. */
 const MIN_LIST_HEIGHT = 336;
@@ -44,13 +45,14 @@ export const SessionChooserSheet = ({
 }: SessionChooserSheetProps) => {
   const { t } = useTranslation();
   const clock = useClock();
-  const { formatDate, formatSessionName } = useFormatter();
+  const { formatSessionName } = useFormatter();
+  const formatWeek = useFormatWeek();
   const [firstDate, setFirstDate] = useState(today);
   const [date, setDate] = useState(isTodayOnly || initialDate < today ? today : initialDate);
   const weekQuery = useDoorWeek(mosqueId, firstDate);
 
   const shiftWeek = (weekCount: number) => {
-    const nextDate = addDays(firstDate, weekCount * WEEK_DAY_COUNT);
+    const nextDate = addWeeks(firstDate, weekCount);
     setFirstDate(nextDate);
     setDate(nextDate);
   };
@@ -62,7 +64,7 @@ export const SessionChooserSheet = ({
       session.status === 'cancelled'
         ? t('common.status.cancelled')
         : t('door.chooser.reserved', {
-            reserved: session.capacity - session.spotsLeft,
+            reserved: getBookedSpots(session),
             capacity: session.capacity,
           }),
   });
@@ -96,10 +98,7 @@ export const SessionChooserSheet = ({
               onPress={() => shiftWeek(-1)}
             />
             <AppText variant="headline" isCentered style={styles.range}>
-              {t('door.chooser.dateRange', {
-                firstDate: formatDate(firstDate, 'dayMonth'),
-                lastDate: formatDate(addDays(firstDate, WEEK_DAY_COUNT - 1), 'dayMonth'),
-              })}
+              {formatWeek(firstDate)}
             </AppText>
             <IconButton
               icon="chevron-forward"

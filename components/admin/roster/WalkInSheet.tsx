@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/contexts/ServicesContext';
 import type { AddWalkInMutation, WalkInRequest } from '@/hooks/useDoorMutations';
-import { isUnanswered } from '@/lib/api/errors';
+import { mayHaveBeenSaved } from '@/lib/api/errors';
 import { LIMITS } from '@/lib/api/limits';
 import { playHaptic } from '@/lib/haptics';
 
@@ -45,7 +45,7 @@ export const WalkInSheet = ({ addWalkIn, spotsLeft, onClose }: WalkInSheetProps)
       isDirty={guestName.trim() !== '' && addWalkIn.isIdle}
       onClose={onClose}
     >
-      {lastRequest && isUnanswered(error) ? (
+      {lastRequest && mayHaveBeenSaved(error) ? (
         <>
           <Notice
             isAlert

@@ -52,6 +52,7 @@ export const Scanner = ({ mosque, session, totals }: ScannerProps) => {
 
   const signalResult = (scan: Scan) => {
     const { title, subject, detail } = getResultText(scan);
+    // Not queued like other announcements: the latest result interrupts the previous one.
     AccessibilityInfo.announceForAccessibility([title, subject, detail].filter(Boolean).join('. '));
     resultAppearances[scan.result.kind].haptics.forEach((name, index) =>
       setTimeout(() => playHaptic(name), index * HAPTIC_INTERVAL_MS),

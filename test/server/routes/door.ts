@@ -1,3 +1,5 @@
+import { matchesSearch } from '@/lib/search';
+
 import type { Schemas } from '../../api/routes';
 import { buildPage } from '../../factories';
 import { ApiFailure } from '../apiFailure';
@@ -5,7 +7,7 @@ import { updateReservation } from '../booking';
 import { getDistanceM } from '../geography';
 import type { Handlers } from '../handlers';
 import { toReservation, toRosterEntry, toSession } from '../responses';
-import { matchesQuery } from '../search';
+
 import {
   isActive,
   isWaitlisted,
@@ -93,7 +95,7 @@ export const doorHandlers: Handlers = {
     const entries = store
       .listSessionReservations(session.id)
       .map((row) => toRosterEntry(store, row))
-      .filter((entry) => matchesQuery(`${entry.displayName} ${entry.attendeeNote}`, query.q))
+      .filter((entry) => matchesSearch(`${entry.displayName} ${entry.attendeeNote}`, query.q ?? ''))
       .sort((a, b) => (a.displayName ?? '').localeCompare(b.displayName ?? ''));
     return { ...buildPage(entries), totals: getTotals(store, session) };
   },

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { matchesSearch } from '@/lib/search';
+
 import type { Schemas } from '../../api/routes';
 import { buildPage } from '../../factories';
 import { getDistanceM } from '../geography';
 import type { Handlers } from '../handlers';
 import { addDays, toMosque, toSession, toTimetableSession } from '../responses';
-import { matchesQuery } from '../search';
 import type { MosqueRow, SessionRow, Store } from '../store';
 
 const listSessions = (store: Store, mosque: MosqueRow): SessionRow[] =>
@@ -23,7 +24,9 @@ export const mosqueHandlers: Handlers = {
     buildPage(
       store.mosques
         .filter(({ status }) => status === 'approved')
-        .filter(({ name, area }) => matchesQuery(`${name} ${area}`, q))
+        .filter(({ name, area, addressText }) =>
+          matchesSearch(`${name} ${area} ${addressText}`, q ?? ''),
+        )
         .map((row) => ({
           ...toMosque(store, row),
           distanceM: lat == null || lng == null ? null : getDistanceM({ lat, lng }, row),
