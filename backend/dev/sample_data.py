@@ -73,11 +73,11 @@ class Seeder:
             )
             session = schedule.create_session(self.connection, mosque.id, draft, booked_at)
             for user, (spots, note) in zip(users, parties, strict=True):
-                self.reserve(
+                self.reserve_spots(
                     user, session, spots, note, booked_at, random.random() < ATTENDANCE_RATE
                 )
 
-    def reserve(
+    def reserve_spots(
         self,
         user: UserRecord,
         session: SessionRecord,
@@ -111,7 +111,7 @@ class Seeder:
         for session in chosen:
             booked_at = min(self.now, session.starts_at - timedelta(days=1))
             is_past = session.starts_at <= self.now
-            self.reserve(user, session, 2, "Maryam and Yusuf", booked_at, attends=is_past)
+            self.reserve_spots(user, session, 2, "Maryam and Yusuf", booked_at, attends=is_past)
 
 
 def choose_spots_left(sample_time: SampleTime, random: Random) -> int:

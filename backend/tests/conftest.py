@@ -5,7 +5,7 @@ import pytest
 from dev.database import migrate_database
 from saff.core.database import create_database_engine
 from tests.support import database
-from tests.support.world import World
+from tests.support.harness import Harness
 
 
 @pytest.fixture(scope="session")
@@ -31,50 +31,50 @@ def closed_port():
 
 
 @pytest.fixture
-def world(engine):
+def harness(engine):
     database.delete_all_rows(engine)
-    yield World(engine)
+    yield Harness(engine)
     database.assert_counters_equal_sums(engine)
 
 
 @pytest.fixture
-def clock(world):
-    return world.clock
+def clock(harness):
+    return harness.clock
 
 
 @pytest.fixture
-def mosque(world):
-    return world.create_mosque()
+def mosque(harness):
+    return harness.create_mosque()
 
 
 @pytest.fixture
-def session(world, mosque):
+def session(harness, mosque):
     """Today's Jumu'ah at 13:30, with 10 spots. The clock reads 10:00."""
-    return world.create_session(mosque)
+    return harness.create_session(mosque)
 
 
 @pytest.fixture
-def second_session(world, mosque):
+def second_session(harness, mosque):
     """The other time of `session`'s prayer group, at 14:30."""
-    return world.create_session(mosque, localTime="14:30")
+    return harness.create_session(mosque, localTime="14:30")
 
 
 @pytest.fixture
-def worshipper(world):
-    return world.sign_in("Maryam Hussain")
+def worshipper(harness):
+    return harness.sign_in("Maryam Hussain")
 
 
 @pytest.fixture
 def reservation(worshipper, session):
     """The worshipper's 2 spots in `session`."""
-    return worshipper.reserve(session, 2)
+    return worshipper.reserve_spots(session, 2)
 
 
 @pytest.fixture
-def admin(world, mosque):
-    return world.add_staff(mosque, "admin")
+def admin(harness, mosque):
+    return harness.add_staff(mosque, "admin")
 
 
 @pytest.fixture
-def volunteer(world, mosque):
-    return world.add_staff(mosque, "volunteer")
+def volunteer(harness, mosque):
+    return harness.add_staff(mosque, "volunteer")

@@ -7,31 +7,31 @@ from saff.core.models import Reservation
 from tests.support.client import get_error, get_field_errors
 
 
-def test_reservation_takes_its_spots(world, worshipper, session):
-    reservation = worshipper.reserve(session, 2, attendeeNote="Maryam and Yusuf")
+def test_reservation_takes_its_spots(harness, worshipper, session):
+    reservation = worshipper.reserve_spots(session, 2, attendeeNote="Maryam and Yusuf")
 
     assert (reservation["status"], reservation["spots"]) == ("reserved", 2)
     assert reservation["attendeeNote"] == "Maryam and Yusuf"
-    assert world.get_spots_left(session) == 8
+    assert harness.get_spots_left(session) == 8
 
 
 def test_created_reservation_equals_the_stored_one(worshipper, reservation):
-    assert worshipper.reload(reservation) == reservation
+    assert worshipper.reload_reservation(reservation) == reservation
 
 
 def test_check_in_code_has_eight_unambiguous_characters(reservation):
     assert re.fullmatch(r"[2-9A-HJKMNP-Z]{8}", reservation["checkInCode"])
 
 
-def test_code_collision_draws_another_code(world, session, reservation, monkeypatch):
+def test_code_collision_draws_another_code(harness, session, reservation, monkeypatch):
     codes = iter([reservation["checkInCode"], "22223333"])
     monkeypatch.setattr(reservation_store, "generate_check_in_code", lambda: next(codes))
 
-    assert world.sign_in().reserve(session)["checkInCode"] == "22223333"
+    assert harness.sign_in().reserve_spots(session)["checkInCode"] == "22223333"
 
 
-def test_request_above_spots_left_is_full_and_saves_nothing(world, worshipper, session):
-    world.book_spots(session, 9)
+def test_request_above_spots_left_is_full_and_saves_nothing(harness, worshipper, session):
+    harness.book_spots(session, 9)
 
     response = worshipper.try_reserve(session, 2)
 
@@ -40,10 +40,10 @@ def test_request_above_spots_left_is_full_and_saves_nothing(world, worshipper, s
     assert worshipper.list_items("/reservations") == []
 
 
-def test_last_spot_can_be_booked(world, worshipper, session):
-    world.book_spots(session, 9)
+def test_last_spot_can_be_booked(harness, worshipper, session):
+    harness.book_spots(session, 9)
 
-    assert worshipper.reserve(session, 1)["session"]["spotsLeft"] == 0
+    assert worshipper.reserve_spots(session, 1)["session"]["spotsLeft"] == 0
 
 
 @pytest.mark.usefixtures("reservation")
@@ -52,52 +52,52 @@ def test_second_time_of_a_group_is_refused(worshipper, second_session):
 
 
 @pytest.mark.usefixtures("reservation")
-def test_same_prayer_at_another_mosque_is_allowed(world, worshipper):
-    other_session = world.create_session(world.create_mosque(name="Dar al-Huda"))
+def test_same_prayer_at_another_mosque_is_allowed(harness, worshipper):
+    other_session = harness.create_session(harness.create_mosque(name="Dar al-Huda"))
 
-    assert worshipper.reserve(other_session)["status"] == "reserved"
+    assert worshipper.reserve_spots(other_session)["status"] == "reserved"
 
 
 def test_cancelled_reservation_releases_its_group(worshipper, reservation, second_session):
-    worshipper.cancel(reservation)
+    worshipper.cancel_reservation(reservation)
 
-    assert worshipper.reserve(second_session)["status"] == "reserved"
+    assert worshipper.reserve_spots(second_session)["status"] == "reserved"
 
 
 @pytest.mark.usefixtures("reservation")
-def test_duplicate_group_takes_precedence_over_full(world, worshipper, second_session):
-    world.book_spots(second_session, 10)
+def test_duplicate_group_takes_precedence_over_full(harness, worshipper, second_session):
+    harness.book_spots(second_session, 10)
 
     assert get_error(worshipper.try_reserve(second_session)) == (409, "DUPLICATE_GROUP")
 
 
 def test_locked_takes_precedence_over_duplicate_group_and_full(
-    world, worshipper, session, second_session
+    harness, worshipper, session, second_session
 ):
-    worshipper.reserve(second_session)
-    world.book_spots(session, 10)
-    world.set_minutes_from_start(session, 0)
+    worshipper.reserve_spots(second_session)
+    harness.book_spots(session, 10)
+    harness.set_minutes_from_start(session, 0)
 
     assert get_error(worshipper.try_reserve(session)) == (409, "LOCKED")
 
 
-def test_same_weekday_of_next_week_can_be_booked(world, worshipper, mosque):
-    session = world.create_session(mosque, date="2027-01-22", localTime="23:30")
+def test_same_weekday_of_next_week_can_be_booked(harness, worshipper, mosque):
+    session = harness.create_session(mosque, date="2027-01-22", localTime="23:30")
 
-    assert worshipper.reserve(session)["status"] == "reserved"
+    assert worshipper.reserve_spots(session)["status"] == "reserved"
 
 
-def test_eighth_day_ahead_is_not_open(world, worshipper, mosque):
-    session = world.create_session(mosque, date="2027-01-23", localTime="06:00")
+def test_eighth_day_ahead_is_not_open(harness, worshipper, mosque):
+    session = harness.create_session(mosque, date="2027-01-23", localTime="06:00")
 
     assert get_error(worshipper.try_reserve(session)) == (409, "BOOKING_NOT_OPEN")
 
 
-def test_booking_range_counts_from_the_mosques_today(world, worshipper):
-    mosque = world.create_mosque(timezone="Pacific/Kiritimati")
-    session = world.create_session(mosque, date="2027-01-23")
+def test_booking_range_counts_from_the_mosques_today(harness, worshipper):
+    mosque = harness.create_mosque(timezone="Pacific/Kiritimati")
+    session = harness.create_session(mosque, date="2027-01-23")
 
-    assert worshipper.reserve(session)["status"] == "reserved"
+    assert worshipper.reserve_spots(session)["status"] == "reserved"
 
 
 def test_spots_above_the_per_booking_limit_are_invalid(worshipper, session):
@@ -110,14 +110,14 @@ def test_cancelled_session_takes_no_bookings(admin, worshipper, session):
     assert get_error(worshipper.try_reserve(session)) == (409, "SESSION_CANCELLED")
 
 
-def test_suspended_mosque_takes_no_bookings(world, worshipper, mosque, session):
-    world.set_mosque_status(mosque, "suspend")
+def test_suspended_mosque_takes_no_bookings(harness, worshipper, mosque, session):
+    harness.set_mosque_status(mosque, "suspend")
 
     assert get_error(worshipper.try_reserve(session)) == (409, "MOSQUE_UNAVAILABLE")
 
 
-def test_pending_mosque_takes_no_bookings(world, worshipper):
-    session = world.create_session(world.request_mosque(worshipper))
+def test_pending_mosque_takes_no_bookings(harness, worshipper):
+    session = harness.create_session(harness.request_mosque(worshipper))
 
     assert get_error(worshipper.try_reserve(session)) == (409, "MOSQUE_UNAVAILABLE")
 
@@ -126,42 +126,42 @@ def test_unknown_session_is_not_found(worshipper, mosque):
     assert get_error(worshipper.try_reserve({"id": mosque["id"]})) == (404, "NOT_FOUND")
 
 
-def test_same_idempotency_key_returns_the_first_reservation(world, worshipper, session):
-    first = worshipper.reserve(session, 2, key="key")
+def test_same_idempotency_key_returns_the_first_reservation(harness, worshipper, session):
+    first = worshipper.reserve_spots(session, 2, key="key")
 
-    assert worshipper.reserve(session, 2, key="key") == first
-    assert world.count_rows(Reservation) == 1
+    assert worshipper.reserve_spots(session, 2, key="key") == first
+    assert harness.count_rows(Reservation) == 1
 
 
 def test_replay_is_compared_with_the_original_request(worshipper, session):
-    first = worshipper.reserve(session, 2, key="key")
+    first = worshipper.reserve_spots(session, 2, key="key")
     worshipper.try_change(first, spots=3)
 
-    assert worshipper.reserve(session, 2, key="key")["id"] == first["id"]
+    assert worshipper.reserve_spots(session, 2, key="key")["id"] == first["id"]
 
 
-def test_replay_succeeds_after_the_session_has_started(world, worshipper, session):
-    first = worshipper.reserve(session, key="key")
-    world.set_minutes_from_start(session, 1)
+def test_replay_succeeds_after_the_session_has_started(harness, worshipper, session):
+    first = worshipper.reserve_spots(session, key="key")
+    harness.set_minutes_from_start(session, 1)
 
-    assert worshipper.reserve(session, key="key")["id"] == first["id"]
+    assert worshipper.reserve_spots(session, key="key")["id"] == first["id"]
 
 
 def test_idempotency_key_with_another_party_size_is_refused(worshipper, session):
-    worshipper.reserve(session, 2, key="key")
+    worshipper.reserve_spots(session, 2, key="key")
 
     assert get_error(worshipper.try_reserve(session, 3, "key")) == (409, "IDEMPOTENCY_KEY_REUSED")
 
 
 def test_idempotency_key_with_another_session_is_refused(worshipper, session, second_session):
-    worshipper.reserve(session, key="key")
+    worshipper.reserve_spots(session, key="key")
 
     response = worshipper.try_reserve(second_session, key="key")
 
     assert get_error(response) == (409, "IDEMPOTENCY_KEY_REUSED")
 
 
-def test_idempotency_keys_are_scoped_to_their_user(world, worshipper, session):
-    first = worshipper.reserve(session, key="key")
+def test_idempotency_keys_are_scoped_to_their_user(harness, worshipper, session):
+    first = worshipper.reserve_spots(session, key="key")
 
-    assert world.sign_in().reserve(session, key="key")["id"] != first["id"]
+    assert harness.sign_in().reserve_spots(session, key="key")["id"] != first["id"]

@@ -9,7 +9,7 @@ from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_stat
 from saff.core import queries
 from saff.core.enums import LIVE_STATUSES, ReservationStatus
 from tests.support.database import assert_counters_equal_sums, delete_all_rows
-from tests.support.world import World
+from tests.support.harness import Harness
 
 USER_COUNT = 5
 SESSION_TIMES = (("jumuah", "13:30"), ("jumuah", "14:30"), ("asr", "15:00"))
@@ -28,21 +28,21 @@ class BookingMachine(RuleBasedStateMachine):
     def __init__(self, engine):
         super().__init__()
         delete_all_rows(engine)
-        self.world = World(engine)
-        self.world.set_time("2027-01-15T12:20Z")
-        self.operator = self.world.operator
-        mosque = self.world.create_mosque()
+        self.harness = Harness(engine)
+        self.harness.set_time("2027-01-15T12:20Z")
+        self.operator = self.harness.operator
+        mosque = self.harness.create_mosque()
         self.sessions = [
-            self.world.create_session(mosque, prayer=prayer, localTime=local_time, capacity=4)
+            self.harness.create_session(mosque, prayer=prayer, localTime=local_time, capacity=4)
             for prayer, local_time in SESSION_TIMES
         ]
-        self.users = [self.world.sign_in() for _ in range(USER_COUNT)]
+        self.users = [self.harness.sign_in() for _ in range(USER_COUNT)]
         # Starting with a full session and a waitlist makes promotions frequent.
         for user in self.users[:4]:
             user.join_waitlist(self.sessions[0], 2)
 
     def load_reservations(self):
-        with self.world.engine.begin() as connection:
+        with self.harness.engine.begin() as connection:
             return queries.find_reservations(connection)
 
     def act_on_reservation(self, user_index, choice, action):
@@ -56,7 +56,7 @@ class BookingMachine(RuleBasedStateMachine):
             assert_answered(action(user, reservations[choice % len(reservations)]))
 
     @rule(user_index=user_indexes, session_index=session_indexes, spots=party_sizes)
-    def reserve(self, user_index, session_index, spots):
+    def reserve_spots(self, user_index, session_index, spots):
         assert_answered(self.users[user_index].try_reserve(self.sessions[session_index], spots))
 
     @rule(user_index=user_indexes, session_index=session_indexes, spots=party_sizes)
@@ -78,7 +78,7 @@ class BookingMachine(RuleBasedStateMachine):
         )
 
     @rule(user_index=user_indexes, choice=choices)
-    def cancel(self, user_index, choice):
+    def cancel_reservation(self, user_index, choice):
         self.act_on_reservation(user_index, choice, lambda user, item: user.try_cancel(item))
 
     @rule(user_index=user_indexes, choice=choices)
@@ -92,7 +92,7 @@ class BookingMachine(RuleBasedStateMachine):
     @rule(user_index=user_indexes)
     def delete_account(self, user_index):
         assert_answered(self.users[user_index].delete("/me"))
-        self.users[user_index] = self.world.sign_in()
+        self.users[user_index] = self.harness.sign_in()
 
     @rule(session_index=session_indexes, spots=party_sizes, is_undone=st.booleans())
     def add_walk_in(self, session_index, spots, is_undone):
@@ -119,13 +119,13 @@ class BookingMachine(RuleBasedStateMachine):
 
     @rule(minutes=st.sampled_from([5, 15, 40]), runs_jobs=st.booleans())
     def advance_time(self, minutes, runs_jobs):
-        self.world.advance_time(minutes=minutes)
+        self.harness.advance_time(minutes=minutes)
         if runs_jobs:
-            self.world.run_jobs()
+            self.harness.run_jobs()
 
     @invariant()
     def counters_equal_sums_within_capacity(self):
-        assert_counters_equal_sums(self.world.engine)
+        assert_counters_equal_sums(self.harness.engine)
 
     @invariant()
     def user_has_one_live_reservation_per_group(self):
@@ -139,7 +139,7 @@ class BookingMachine(RuleBasedStateMachine):
     @invariant()
     def no_waitlisted_party_fits_while_promotion_is_open(self):
         for item in self.load_reservations():
-            is_open = self.world.clock() < item.session.waitlist_closes_at
+            is_open = self.harness.clock() < item.session.waitlist_closes_at
             if item.status is ReservationStatus.WAITLISTED and is_open:
                 assert item.spots > item.session.spots_left
 

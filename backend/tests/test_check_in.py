@@ -8,8 +8,8 @@ TWO_KILOMETERS_AWAY = {"lat": 52.488, "lng": -1.856}
 
 
 @pytest.fixture(autouse=True)
-def open_window(world, session, reservation):
-    world.set_minutes_from_start(session, -20)
+def open_window(harness, session, reservation):
+    harness.set_minutes_from_start(session, -20)
 
 
 def try_check_in(client, reservation, body):
@@ -30,7 +30,7 @@ def test_self_check_in_outside_the_radius_is_refused(worshipper, reservation):
     response = try_check_in(worshipper, reservation, TWO_KILOMETERS_AWAY)
 
     assert get_error(response) == (409, "OUTSIDE_CHECK_IN_RADIUS")
-    assert worshipper.reload(reservation)["status"] == "reserved"
+    assert worshipper.reload_reservation(reservation)["status"] == "reserved"
 
 
 def test_self_check_in_uses_the_mosques_radius(admin, worshipper, mosque, reservation):
@@ -52,15 +52,15 @@ def test_self_check_in_needs_both_coordinates(worshipper, reservation):
     [(-60.01, "CHECK_IN_CLOSED"), (-60, None), (29.99, None), (30, "CHECK_IN_CLOSED")],
 )
 def test_window_runs_from_an_hour_before_to_half_an_hour_after(
-    world, worshipper, session, reservation, minutes, expected
+    harness, worshipper, session, reservation, minutes, expected
 ):
-    world.set_minutes_from_start(session, minutes)
+    harness.set_minutes_from_start(session, minutes)
 
     assert try_check_in(worshipper, reservation, NEARBY).json.get("code") == expected
 
 
-def test_reservation_at_a_suspended_mosque_can_check_in(world, worshipper, mosque, reservation):
-    world.set_mosque_status(mosque, "suspend")
+def test_reservation_at_a_suspended_mosque_can_check_in(harness, worshipper, mosque, reservation):
+    harness.set_mosque_status(mosque, "suspend")
 
     assert get_json(try_check_in(worshipper, reservation, NEARBY))["status"] == "checked_in"
 
@@ -71,8 +71,8 @@ def test_owner_cannot_check_in_with_the_code(worshipper, reservation):
     assert get_error(response) == (403, "FORBIDDEN")
 
 
-def test_stranger_with_the_code_finds_no_reservation(world, reservation):
-    response = try_check_in(world.sign_in(), reservation, {"code": reservation["checkInCode"]})
+def test_other_user_with_the_code_finds_no_reservation(harness, reservation):
+    response = try_check_in(harness.sign_in(), reservation, {"code": reservation["checkInCode"]})
 
     assert get_error(response) == (404, "NOT_FOUND")
 
@@ -83,8 +83,8 @@ def test_administrator_checks_in_by_reservation_id(admin, reservation):
     assert (result["status"], result["checkedInBy"]) == ("checked_in", "admin")
 
 
-def test_code_of_another_reservation_checks_nobody_in(world, admin, session, reservation):
-    other_code = world.sign_in().reserve(session)["checkInCode"]
+def test_code_of_another_reservation_checks_nobody_in(harness, admin, session, reservation):
+    other_code = harness.sign_in().reserve_spots(session)["checkInCode"]
 
     assert get_error(try_check_in(admin, reservation, {"code": other_code})) == (404, "NOT_FOUND")
 
@@ -96,9 +96,9 @@ def test_scan_returns_the_name_and_spots(admin, session, reservation):
     assert entry["status"] == "checked_in"
 
 
-def test_second_scan_says_when_and_for_how_many(world, admin, session, reservation):
+def test_second_scan_says_when_and_for_how_many(harness, admin, session, reservation):
     admin.try_scan(session, reservation["checkInCode"])
-    world.advance_time(minutes=5)
+    harness.advance_time(minutes=5)
 
     response = admin.try_scan(session, reservation["checkInCode"])
 
@@ -120,16 +120,16 @@ def test_code_for_another_session_names_its_time(admin, second_session, reservat
     assert response.json["session"]["localTime"] == "13:30"
 
 
-def test_code_of_another_mosque_is_not_found(world, reservation):
-    other_session = world.create_session(world.create_mosque(name="Dar al-Huda"))
+def test_code_of_another_mosque_is_not_found(harness, reservation):
+    other_session = harness.create_session(harness.create_mosque(name="Dar al-Huda"))
 
-    response = world.operator.try_scan(other_session, reservation["checkInCode"])
+    response = harness.operator.try_scan(other_session, reservation["checkInCode"])
 
     assert get_error(response) == (404, "NOT_FOUND")
 
 
 def test_scan_of_a_cancelled_reservation_returns_its_entry(admin, worshipper, session, reservation):
-    worshipper.cancel(reservation)
+    worshipper.cancel_reservation(reservation)
 
     response = admin.try_scan(session, reservation["checkInCode"])
 
@@ -137,9 +137,9 @@ def test_scan_of_a_cancelled_reservation_returns_its_entry(admin, worshipper, se
     assert response.json["entry"]["status"] == "cancelled"
 
 
-def test_scan_of_a_no_show_says_that_check_in_has_closed(world, admin, session, reservation):
-    world.set_minutes_from_start(session, 31)
-    world.run_jobs()
+def test_scan_of_a_no_show_says_that_check_in_has_closed(harness, admin, session, reservation):
+    harness.set_minutes_from_start(session, 31)
+    harness.run_jobs()
 
     response = admin.try_scan(session, reservation["checkInCode"])
 

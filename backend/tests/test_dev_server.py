@@ -10,12 +10,12 @@ from dev.sample_data import add_sample_data
 from saff.core.models import Mosque, Reservation
 from tests.support.client import Client, get_field_errors, get_json
 from tests.support.database import build_unique_url, create_temporary_database, render_url
-from tests.support.world import SECRET_KEY
+from tests.support.harness import SECRET_KEY
 
 
 @pytest.fixture
-def client(world):
-    return Client(create_dev_app(DevEnvironment(world.engine, SECRET_KEY)))
+def client(harness):
+    return Client(create_dev_app(DevEnvironment(harness.engine, SECRET_KEY)))
 
 
 def test_missing_database_is_created_and_migrated():
@@ -87,20 +87,20 @@ def test_jobs_route_runs_at_the_frozen_time(client, worshipper, reservation):
 
     client.post("/dev/jobs")
 
-    assert worshipper.reload(reservation)["status"] == "no_show"
+    assert worshipper.reload_reservation(reservation)["status"] == "no_show"
 
 
-def test_sample_data_is_topped_up_without_duplicates(world):
+def test_sample_data_is_extended_without_duplicates(harness):
     def seed(now):
-        with world.engine.begin() as connection:
+        with harness.engine.begin() as connection:
             logins.create_test_users(connection, now)
             add_sample_data(connection, now)
-        return world.count_rows(Mosque), world.count_rows(Reservation)
+        return harness.count_rows(Mosque), harness.count_rows(Reservation)
 
-    seed(world.clock() - timedelta(days=1))
-    row_counts = seed(world.clock())
+    seed(harness.clock() - timedelta(days=1))
+    row_counts = seed(harness.clock())
 
-    assert seed(world.clock()) == row_counts
-    worshipper = world.sign_in(email=logins.WORSHIPPER)
+    assert seed(harness.clock()) == row_counts
+    worshipper = harness.sign_in(email=logins.WORSHIPPER)
     (mosque,) = worshipper.list_items("/mosques", q="noor")
     assert worshipper.list_items(f"/mosques/{mosque['id']}/sessions", date="2027-01-22") != []

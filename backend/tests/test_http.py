@@ -12,21 +12,21 @@ from saff.core.database import create_database_engine
 from tests.support.client import get_error, get_field_errors, get_json
 
 
-def test_health_is_ok_with_the_database(world):
-    assert get_json(world.anonymous.get("/health")) == {"status": "ok"}
+def test_health_is_ok_with_the_database(harness):
+    assert get_json(harness.anonymous.get("/health")) == {"status": "ok"}
 
 
-def test_health_is_unavailable_without_the_database(world, closed_port):
+def test_health_is_unavailable_without_the_database(harness, closed_port):
     engine = create_database_engine(f"postgresql://127.0.0.1:{closed_port}/saff")
 
-    response = world.build_client(engine=engine).get("/health")
+    response = harness.build_client(engine=engine).get("/health")
 
     assert get_error(response) == (503, "SERVICE_UNAVAILABLE")
 
 
 @pytest.mark.parametrize("path", ["/health", "/me", "/unknown"])
-def test_every_response_has_the_server_time_and_a_request_id(world, path):
-    headers = world.anonymous.get(path).headers
+def test_every_response_has_the_server_time_and_a_request_id(harness, path):
+    headers = harness.anonymous.get(path).headers
 
     assert headers["X-Server-Time"] == "2027-01-15T10:00:00Z"
     assert len(headers["X-Request-Id"]) == 16

@@ -27,33 +27,35 @@ def test_roles_name_their_mosque(volunteer, mosque):
     ]
 
 
-def test_operator_role_has_no_mosque(world):
-    assert get_json(world.operator.get("/me"))["roles"] == [{"mosqueId": None, "role": "operator"}]
+def test_operator_role_has_no_mosque(harness):
+    assert get_json(harness.operator.get("/me"))["roles"] == [
+        {"mosqueId": None, "role": "operator"}
+    ]
 
 
-def test_push_is_disabled_without_a_relay(world, worshipper):
-    client = world.build_client(worshipper.token, push_sender=None)
+def test_push_is_disabled_without_a_relay(harness, worshipper):
+    client = harness.build_client(worshipper.token, push_sender=None)
 
     assert get_json(client.get("/me"))["pushEnabled"] is False
 
 
-def test_deletion_revokes_every_token(world, worshipper):
-    other_device = world.sign_in(email=worshipper.email)
+def test_deletion_revokes_every_token(harness, worshipper):
+    other_device = harness.sign_in(email=worshipper.email)
 
     assert worshipper.delete("/me").status_code == 204
     assert get_error(other_device.get("/me")) == (401, "UNAUTHENTICATED")
 
 
 @pytest.mark.usefixtures("reservation")
-def test_deletion_cancels_future_reservations(world, worshipper, session):
+def test_deletion_cancels_future_reservations(harness, worshipper, session):
     worshipper.delete("/me")
 
-    assert world.get_spots_left(session) == 10
+    assert harness.get_spots_left(session) == 10
 
 
-def test_deletion_anonymizes_past_reservations(world, admin, worshipper, session):
-    reservation = worshipper.reserve(session, attendeeNote="With Yusuf")
-    world.set_minutes_from_start(session, 5)
+def test_deletion_anonymizes_past_reservations(harness, admin, worshipper, session):
+    reservation = worshipper.reserve_spots(session, attendeeNote="With Yusuf")
+    harness.set_minutes_from_start(session, 5)
     admin.try_scan(session, reservation["checkInCode"])
 
     worshipper.delete("/me")
@@ -64,34 +66,36 @@ def test_deletion_anonymizes_past_reservations(world, admin, worshipper, session
 
 
 @pytest.mark.usefixtures("reservation")
-def test_address_starts_empty_after_deletion(world, worshipper):
+def test_address_starts_empty_after_deletion(harness, worshipper):
     worshipper.delete("/me")
 
-    assert world.sign_in(email=worshipper.email).list_items("/reservations") == []
+    assert harness.sign_in(email=worshipper.email).list_items("/reservations") == []
 
 
-def test_deletion_leaves_no_personal_data_in_any_table(world, mosque, session, second_session):
-    user = world.sign_in("Maryam", "maryam@example.com", pushToken="ios:maryam")
+def test_deletion_leaves_no_personal_data_in_any_table(harness, mosque, session, second_session):
+    user = harness.sign_in("Maryam", "maryam@example.com", pushToken="ios:maryam")
     user_id = get_json(user.get("/me"))["id"]
-    user.cancel(user.reserve(session, key="maryam-key", attendeeNote="Maryam and Yusuf"))
-    user.reserve(second_session)
-    world.operator.cancel_session(second_session)
-    world.set_mosque_status(world.request_mosque(user), "approve")
-    get_json(world.anonymous.post("/auth/code", {"email": user.email}))
+    user.cancel_reservation(
+        user.reserve_spots(session, key="maryam-key", attendeeNote="Maryam and Yusuf")
+    )
+    user.reserve_spots(second_session)
+    harness.operator.cancel_session(second_session)
+    harness.set_mosque_status(harness.request_mosque(user), "approve")
+    get_json(harness.anonymous.post("/auth/code", {"email": user.email}))
 
     user.delete("/me")
 
-    with world.engine.begin() as connection:
+    with harness.engine.begin() as connection:
         rows = [connection.execute(table.select()).all() for table in Base.metadata.sorted_tables]
     content = str([list(row) for table_rows in rows for row in table_rows]).lower()
     assert mosque["id"] in content
     assert [value for value in ("maryam", "yusuf", user_id) if value in content] == []
 
 
-def test_mosque_that_loses_its_last_administrator_is_flagged(world, worshipper):
-    world.set_mosque_status(world.request_mosque(worshipper), "approve")
+def test_mosque_that_loses_its_last_administrator_is_flagged(harness, worshipper):
+    harness.set_mosque_status(harness.request_mosque(worshipper), "approve")
 
     worshipper.delete("/me")
 
-    (mosque,) = world.operator.list_items("/admin/mosques", scope="all")
+    (mosque,) = harness.operator.list_items("/admin/mosques", scope="all")
     assert (mosque["hasAdministrator"], mosque["requesterEmail"]) == (False, None)

@@ -13,17 +13,17 @@ def get_names(mosques):
     return [mosque["name"] for mosque in mosques]
 
 
-def test_only_approved_mosques_are_listed(world, worshipper):
-    world.create_mosque(name="Approved")
-    world.request_mosque(worshipper, name="Pending")
-    world.set_mosque_status(world.create_mosque(name="Suspended"), "suspend")
+def test_only_approved_mosques_are_listed(harness, worshipper):
+    harness.create_mosque(name="Approved")
+    harness.request_mosque(worshipper, name="Pending")
+    harness.set_mosque_status(harness.create_mosque(name="Suspended"), "suspend")
 
     assert get_names(worshipper.list_all_pages("/mosques")) == ["Approved"]
 
 
-def test_without_a_position_the_order_is_alphabetical(world, worshipper):
+def test_without_a_position_the_order_is_alphabetical(harness, worshipper):
     for name in ("Zahra", "al-Huda", "Éden", "Bilal", "Bilal"):
-        world.create_mosque(name=name)
+        harness.create_mosque(name=name)
 
     mosques = worshipper.list_all_pages("/mosques")
 
@@ -41,17 +41,17 @@ def test_without_a_position_the_order_is_alphabetical(world, worshipper):
     ],
     ids=["city", "antimeridian", "high latitude", "pole"],
 )
-def test_with_a_position_the_nearest_is_first(world, worshipper, origin, near, middle, far):
+def test_with_a_position_the_nearest_is_first(harness, worshipper, origin, near, middle, far):
     for name, (lat, lng) in {"Far": far, "Near": near, "Middle": middle}.items():
-        world.create_mosque(name=name, lat=lat, lng=lng)
+        harness.create_mosque(name=name, lat=lat, lng=lng)
 
     mosques = worshipper.list_all_pages("/mosques", lat=origin[0], lng=origin[1])
 
     assert get_names(mosques) == ["Near", "Middle", "Far"]
 
 
-def test_mosques_at_one_distance_are_each_listed_once(world, worshipper):
-    ids = [world.create_mosque()["id"] for _ in range(5)]
+def test_mosques_at_one_distance_are_each_listed_once(harness, worshipper):
+    ids = [harness.create_mosque()["id"] for _ in range(5)]
 
     mosques = worshipper.list_all_pages("/mosques", lat=52.1, lng=-1.3)
 
@@ -82,20 +82,20 @@ def test_distance_is_in_meters(worshipper):
         ("\\", []),
     ],
 )
-def test_search_ignores_marks_case_and_word_order(world, worshipper, query, expected):
-    world.create_mosque(name="Mosquée de la Paix")
-    world.create_mosque(name="مَسْجِدُ الرَّحْمَةِ")
-    world.create_mosque(name="100% Sa'd", area="Digbeth")
+def test_search_ignores_marks_case_and_word_order(harness, worshipper, query, expected):
+    harness.create_mosque(name="Mosquée de la Paix")
+    harness.create_mosque(name="مَسْجِدُ الرَّحْمَةِ")
+    harness.create_mosque(name="100% Sa'd", area="Digbeth")
 
     assert get_names(worshipper.list_all_pages("/mosques", q=query)) == expected
 
 
 def test_next_session_skips_started_and_cancelled_ones(
-    world, admin, mosque, session, second_session
+    harness, admin, mosque, session, second_session
 ):
-    asr = world.create_session(mosque, prayer="asr", localTime="15:00")
+    asr = harness.create_session(mosque, prayer="asr", localTime="15:00")
     admin.cancel_session(second_session)
-    world.set_minutes_from_start(session, 0)
+    harness.set_minutes_from_start(session, 0)
 
     assert admin.list_items("/mosques")[0]["nextSession"] == asr
 
@@ -104,8 +104,8 @@ def test_latitude_without_longitude_is_invalid(worshipper):
     assert get_field_errors(worshipper.get("/mosques", lat=52)) == {"lng": "required"}
 
 
-def test_staff_list_their_own_mosques(world, volunteer, mosque):
-    world.create_mosque(name="Dar al-Huda")
+def test_staff_list_their_own_mosques(harness, volunteer, mosque):
+    harness.create_mosque(name="Dar al-Huda")
 
     (managed,) = volunteer.list_items("/admin/mosques")
 
@@ -115,17 +115,17 @@ def test_staff_list_their_own_mosques(world, volunteer, mosque):
 
 @pytest.mark.parametrize(("minutes", "expected"), [(29, "13:30"), (30, "14:30")])
 @pytest.mark.usefixtures("second_session")
-def test_current_session_lasts_until_check_in_closes(world, admin, session, minutes, expected):
-    world.set_minutes_from_start(session, minutes)
+def test_current_session_lasts_until_check_in_closes(harness, admin, session, minutes, expected):
+    harness.set_minutes_from_start(session, minutes)
 
     assert admin.list_items("/admin/mosques")[0]["currentSession"]["localTime"] == expected
 
 
 @pytest.mark.usefixtures("mosque")
-def test_operator_lists_pending_requests_with_their_requester(world, worshipper):
-    world.request_mosque(worshipper)
+def test_operator_lists_pending_requests_with_their_requester(harness, worshipper):
+    harness.request_mosque(worshipper)
 
-    (pending,) = world.operator.list_items("/admin/mosques", scope="pending")
+    (pending,) = harness.operator.list_items("/admin/mosques", scope="pending")
 
     assert (pending["requesterName"], pending["requesterEmail"]) == (
         "Maryam Hussain",

@@ -68,8 +68,8 @@ def test_every_route_has_a_stated_permission():
     assert routes == set(PERMISSIONS)
 
 
-def test_application_serves_only_documented_routes(world):
-    assert len(list(world.app.url_map.iter_rules())) == len(PERMISSIONS)
+def test_application_serves_only_documented_routes(harness):
+    assert len(list(harness.app.url_map.iter_rules())) == len(PERMISSIONS)
 
 
 def get_access(response):
@@ -78,14 +78,14 @@ def get_access(response):
 
 
 @pytest.mark.parametrize("route", PERMISSIONS)
-def test_route_admits_exactly_its_roles(world, mosque, session, reservation, route):
+def test_route_admits_exactly_its_roles(harness, mosque, session, reservation, route):
     clients = {
-        "anonymous": world.anonymous,
-        "worshipper": world.sign_in(),
-        "other_admin": world.add_staff(world.create_mosque(), "admin"),
-        "volunteer": world.add_staff(mosque, "volunteer"),
-        "admin": world.add_staff(mosque, "admin"),
-        "operator": world.operator,
+        "anonymous": harness.anonymous,
+        "worshipper": harness.sign_in(),
+        "other_admin": harness.add_staff(harness.create_mosque(), "admin"),
+        "volunteer": harness.add_staff(mosque, "volunteer"),
+        "admin": harness.add_staff(mosque, "admin"),
+        "operator": harness.operator,
     }
     method, path = route.format(
         mosqueId=mosque["id"],

@@ -6,7 +6,7 @@ import pytest
 
 from saff.adapters.push import RelayPushSender
 from saff.core.services import DeliveryError
-from tests.support.tcp_servers import serve_dripping
+from tests.support.tcp_servers import serve_slow_response
 from tests.support.waiting import wait_until
 
 
@@ -56,16 +56,16 @@ def test_stalled_relay_times_out(relay):
         RelayPushSender(relay.url, "secret", timeout_seconds=0.2).send("ios:1", "Title", "Body")
 
 
-def test_dripping_response_headers_time_out():
-    with serve_dripping(b"HTTP/1.1 200 OK\r\nX-Padding: ") as relay:
+def test_slow_response_headers_time_out():
+    with serve_slow_response(b"HTTP/1.1 200 OK\r\nX-Padding: ") as relay:
         sender = RelayPushSender(f"http://127.0.0.1:{relay.port}", "secret", timeout_seconds=0.5)
 
         with pytest.raises(DeliveryError, match="Timeout"):
             sender.send("ios:1", "Title", "Body")
 
 
-def test_dripping_response_body_is_not_awaited():
-    with serve_dripping(b"HTTP/1.1 200 OK\r\n\r\n") as relay:
+def test_slow_response_body_is_not_awaited():
+    with serve_slow_response(b"HTTP/1.1 200 OK\r\n\r\n") as relay:
         RelayPushSender(f"http://127.0.0.1:{relay.port}", "secret").send("ios:1", "Title", "Body")
 
         wait_until(lambda: relay.disconnection_count == 1)

@@ -21,10 +21,10 @@ def read_csv(response):
     return list(csv.reader(io.StringIO(response.data.decode("utf-8-sig"))))
 
 
-def test_roster_pages_by_name(world, admin, session, path, monkeypatch):
+def test_roster_pages_by_name(harness, admin, session, path, monkeypatch):
     monkeypatch.setattr(roster, "PAGE_SIZE", 2)
     for name in ("Zainab", "omar", "Émir", "Aisha", "Aisha"):
-        world.sign_in(name).reserve(session)
+        harness.sign_in(name).reserve_spots(session)
 
     assert get_names(admin.list_all_pages(path)) == ["Aisha", "Aisha", "Émir", "omar", "Zainab"]
 
@@ -38,15 +38,15 @@ def test_roster_shows_no_email_address(admin, path):
     ("query", "expected"),
     [("khan aisha", ["Aisha Khan"]), ("محمد", ["مُحَمَّد"]), ("%", []), ("_", [])],
 )
-def test_search_matches_names(world, admin, session, path, query, expected):
+def test_search_matches_names(harness, admin, session, path, query, expected):
     for name in ("Aisha Khan", "Aisha Noor", "مُحَمَّد"):
-        world.sign_in(name).reserve(session)
+        harness.sign_in(name).reserve_spots(session)
 
     assert get_names(admin.list_items(path, q=query)) == expected
 
 
-def test_search_matches_a_typed_code(world, admin, session, reservation, path):
-    world.book_spots(session, 1)
+def test_search_matches_a_typed_code(harness, admin, session, reservation, path):
+    harness.book_spots(session, 1)
     code = reservation["checkInCode"].lower()
 
     assert get_names(admin.list_items(path, q=f"{code[:4]}-{code[4:]}")) == ["Maryam Hussain"]
@@ -60,19 +60,19 @@ def test_roster_follows_a_changed_display_name(admin, worshipper, path):
 
 
 @pytest.mark.usefixtures("reservation")
-def test_cancelled_party_leaves_the_total(world, admin, session, path):
-    user = world.sign_in()
-    user.cancel(user.reserve(session, 3))
+def test_cancelled_party_leaves_the_total(harness, admin, session, path):
+    user = harness.sign_in()
+    user.cancel_reservation(user.reserve_spots(session, 3))
 
     assert get_json(admin.get(path))["totals"]["bookedSpots"] == 2
 
 
-def test_totals_count_each_status(world, admin, session, reservation, path):
-    user = world.sign_in()
-    user.cancel(user.reserve(session))
-    world.book_spots(session, 5)
+def test_totals_count_each_status(harness, admin, session, reservation, path):
+    user = harness.sign_in()
+    user.cancel_reservation(user.reserve_spots(session))
+    harness.book_spots(session, 5)
     user.join_waitlist(session, 4)
-    world.set_minutes_from_start(session, -50)
+    harness.set_minutes_from_start(session, -50)
     admin.try_scan(session, reservation["checkInCode"])
 
     totals = get_json(admin.get(f"{path}/totals"))
@@ -85,8 +85,6 @@ def test_totals_count_each_status(world, admin, session, reservation, path):
         "expectedSpots": 5,
         "spotsLeft": 3,
         "waitlistedSpots": 4,
-        "activeReservationCount": 2,
-        "waitlistedCount": 1,
         "reservationCount": 4,
     }
 
@@ -115,8 +113,8 @@ def test_csv_lists_each_reservation(admin, reservation, path):
     ]
 
 
-def test_csv_is_utf8_with_a_byte_order_mark(world, admin, session, path):
-    world.sign_in("خالد الحسن").reserve(session)
+def test_csv_is_utf8_with_a_byte_order_mark(harness, admin, session, path):
+    harness.sign_in("خالد الحسن").reserve_spots(session)
 
     content = admin.get(f"{path}.csv").data
 
@@ -125,23 +123,23 @@ def test_csv_is_utf8_with_a_byte_order_mark(world, admin, session, path):
 
 
 @pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)"])
-def test_csv_keeps_formulas_as_text(world, admin, session, path, text):
-    world.sign_in(text).reserve(session, attendeeNote=text)
+def test_csv_keeps_formulas_as_text(harness, admin, session, path, text):
+    harness.sign_in(text).reserve_spots(session, attendeeNote=text)
 
     name, _, _, _, note, _ = read_csv(admin.get(f"{path}.csv"))[1]
 
     assert name == note == f"'{text}"
 
 
-def test_csv_has_no_code_for_a_waitlist_entry(world, admin, session, path):
-    world.book_spots(session, 10)
-    world.sign_in("Aisha").join_waitlist(session)
+def test_csv_has_no_code_for_a_waitlist_entry(harness, admin, session, path):
+    harness.book_spots(session, 10)
+    harness.sign_in("Aisha").join_waitlist(session)
 
     assert read_csv(admin.get(f"{path}.csv"))[1][:4] == ["Aisha", "1", "Waitlisted", ""]
 
 
-def test_csv_labels_an_unnamed_walk_in_with_its_time(world, admin, session, path):
-    world.set_minutes_from_start(session, 5)
+def test_csv_labels_an_unnamed_walk_in_with_its_time(harness, admin, session, path):
+    harness.set_minutes_from_start(session, 5)
     admin.try_add_walk_in(session)
 
     name, _, status, _, _, checked_in_time = read_csv(admin.get(f"{path}.csv"))[1]

@@ -13,8 +13,10 @@ def list_week(client, mosque, date):
     return client.list_items(f"/mosques/{mosque['id']}/sessions", date=date, days=7)
 
 
-def test_session_has_the_mosques_local_times_and_its_deadlines(world):
-    session = world.create_session(world.create_mosque(timezone="Europe/Berlin"), localTime="18:00")
+def test_session_has_the_mosques_local_times_and_its_deadlines(harness):
+    session = harness.create_session(
+        harness.create_mosque(timezone="Europe/Berlin"), localTime="18:00"
+    )
 
     expected = {
         "localTime": "18:00",
@@ -41,15 +43,15 @@ def test_session_has_the_mosques_local_times_and_its_deadlines(world):
     ],
 )
 def test_night_prayer_before_four_falls_on_the_next_day(
-    world, mosque, prayer, local_time, expected_start
+    harness, mosque, prayer, local_time, expected_start
 ):
-    session = world.create_session(mosque, prayer=prayer, date="2027-01-20", localTime=local_time)
+    session = harness.create_session(mosque, prayer=prayer, date="2027-01-20", localTime=local_time)
 
     assert (session["date"], session["startsAt"]) == ("2027-01-20", expected_start)
 
 
-def test_time_that_daylight_saving_repeats_is_the_first(world, mosque):
-    session = world.create_session(mosque, prayer="other", date="2027-10-31", localTime="01:30")
+def test_time_that_daylight_saving_repeats_is_the_first(harness, mosque):
+    session = harness.create_session(mosque, prayer="other", date="2027-10-31", localTime="01:30")
 
     assert session["startsAt"] == "2027-10-31T00:30:00Z"
 
@@ -66,19 +68,19 @@ def test_time_that_daylight_saving_repeats_is_the_first(world, mosque):
         ({"capacity": 5001}, {"capacity": "out_of_range"}),
     ],
 )
-def test_invalid_session_is_refused(world, mosque, fields, expected):
-    assert get_field_errors(world.try_create_session(mosque, **fields)) == expected
+def test_invalid_session_is_refused(harness, mosque, fields, expected):
+    assert get_field_errors(harness.try_create_session(mosque, **fields)) == expected
 
 
 @pytest.mark.usefixtures("session")
-def test_duplicate_session_is_refused(world, mosque):
-    assert get_error(world.try_create_session(mosque)) == (409, "DUPLICATE_SESSION")
+def test_duplicate_session_is_refused(harness, mosque):
+    assert get_error(harness.try_create_session(mosque)) == (409, "DUPLICATE_SESSION")
 
 
-def test_cancelled_time_can_be_scheduled_again(world, admin, mosque, session):
+def test_cancelled_time_can_be_scheduled_again(harness, admin, mosque, session):
     admin.cancel_session(session)
 
-    assert world.create_session(mosque)["status"] == "scheduled"
+    assert harness.create_session(mosque)["status"] == "scheduled"
 
 
 @pytest.mark.usefixtures("session")
@@ -101,8 +103,8 @@ def test_repeat_with_a_far_future_date_creates_nothing(admin, mosque):
     assert list_week(admin, mosque, "2027-01-15") == []
 
 
-def test_copy_keeps_the_local_time_across_a_clock_change(world, admin, mosque):
-    world.create_session(mosque, date="2027-03-26")
+def test_copy_keeps_the_local_time_across_a_clock_change(harness, admin, mosque):
+    harness.create_session(mosque, date="2027-03-26")
 
     copy_week(admin, mosque, "2027-03-22")
 
@@ -117,10 +119,10 @@ def test_copy_has_the_capacity_but_no_reservations(admin, mosque):
     assert list_week(admin, mosque, "2027-01-22")[0]["spotsLeft"] == 10
 
 
-def test_copy_skips_cancelled_sessions_and_eid(world, admin, mosque, session):
+def test_copy_skips_cancelled_sessions_and_eid(harness, admin, mosque, session):
     admin.cancel_session(session)
-    world.create_session(mosque, prayer="eid", date="2027-01-16")
-    world.create_session(mosque, prayer="dhuhr", date="2027-01-21")
+    harness.create_session(mosque, prayer="eid", date="2027-01-16")
+    harness.create_session(mosque, prayer="dhuhr", date="2027-01-21")
 
     assert copy_week(admin, mosque) == (1, 2)
 
@@ -133,14 +135,14 @@ def test_second_copy_creates_nothing(admin, mosque):
 
 
 @pytest.mark.usefixtures("session")
-def test_copy_does_not_reinstate_a_cancelled_time(world, admin, mosque):
-    admin.cancel_session(world.create_session(mosque, date="2027-01-22"))
+def test_copy_does_not_reinstate_a_cancelled_time(harness, admin, mosque):
+    admin.cancel_session(harness.create_session(mosque, date="2027-01-22"))
 
     assert copy_week(admin, mosque) == (0, 1)
 
 
 @pytest.mark.usefixtures("session")
-def test_copy_skips_times_in_the_past(world, admin, mosque):
-    world.set_time("2027-01-22T13:30Z")
+def test_copy_skips_times_in_the_past(harness, admin, mosque):
+    harness.set_time("2027-01-22T13:30Z")
 
     assert copy_week(admin, mosque) == (0, 1)

@@ -19,10 +19,10 @@ from tests.support.client import Client, get_json
     ],
 )
 def test_ip_limit_applies_to_one_ipv4_address_or_one_ipv6_network(
-    world, first_address, second_address, expected_status
+    harness, first_address, second_address, expected_status
 ):
     limits = CodeRequestLimits(per_ip_address=(RateLimit(1, timedelta(hours=1)),))
-    client = Client(create_app(replace(world.services, code_request_limits=limits)))
+    client = Client(create_app(replace(harness.services, code_request_limits=limits)))
     body = {"email": "maryam@example.com"}
     get_json(client.post("/auth/code", body, environ_base={"REMOTE_ADDR": first_address}))
 

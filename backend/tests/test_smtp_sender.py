@@ -6,7 +6,7 @@ import pytest
 from saff.adapters.smtp import SmtpEmailSender
 from saff.config import SmtpSettings
 from saff.core.services import DeliveryError
-from tests.support.tcp_servers import serve_dripping, serve_smtp
+from tests.support.tcp_servers import serve_slow_response, serve_smtp
 from tests.support.waiting import wait_until
 
 
@@ -29,8 +29,8 @@ def test_accepted_message_is_delivered_whatever_the_reply_to_quit(reply):
     assert [message["To"] for message in server.messages] == ["maryam@example.com"]
 
 
-def test_dripping_server_times_out_and_is_disconnected():
-    with serve_dripping(b"220 ") as server:
+def test_slow_server_times_out_and_is_disconnected():
+    with serve_slow_response(b"220 ") as server:
         with pytest.raises(DeliveryError):
             send_message(server.port, timeout_seconds=0.5)
 

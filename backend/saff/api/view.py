@@ -53,7 +53,7 @@ class View:
                 # Saves the BEGIN and COMMIT round trips.
                 connection.execution_options(isolation_level="AUTOCOMMIT")
             now = services.clock()
-            user = tokens.authenticate(connection, token_id, now, lock_user=is_write)
+            user = tokens.authenticate_token(connection, token_id, now, lock_user=is_write)
             context = RequestContext(services, connection, now, user, token_id)
             enforce_permission(self.permission, context, path_ids)
             result = self.handler(context=context, **path_ids, **self.parse_inputs())

@@ -51,7 +51,7 @@ class Claim(NamedTuple):
 
 
 @dataclass(frozen=True)
-class Envelope:
+class OutgoingMessage:
     user: UserRecord
     message: messages.Message
     retry_until: datetime
@@ -84,7 +84,9 @@ def find_user(connection: Connection, user_id: UUID | None) -> UserRecord | None
     return None if row is None else UserRecord(*row)
 
 
-def build_envelope(connection: Connection, claim: Claim, now: datetime) -> Envelope | None:
+def build_outgoing_message(
+    connection: Connection, claim: Claim, now: datetime
+) -> OutgoingMessage | None:
     """Render the notification from the current state, or return None if it is obsolete."""
     if claim.reservation_id is None:
         mosque = queries.get_mosque(connection, claim.mosque_id)
@@ -92,7 +94,7 @@ def build_envelope(connection: Connection, claim: Claim, now: datetime) -> Envel
         if user is None or mosque.status not in RELEVANT_STATUSES[claim.kind]:
             return None
         message = messages.render_mosque_decision(user.language, claim.kind, mosque)
-        return Envelope(user, message, claim.created_at + MOSQUE_EMAIL_RETRY_PERIOD)
+        return OutgoingMessage(user, message, claim.created_at + MOSQUE_EMAIL_RETRY_PERIOD)
 
     reservation = queries.get_reservation(connection, claim.reservation_id)
     starts_at = reservation.session.starts_at
@@ -102,7 +104,7 @@ def build_envelope(connection: Connection, claim: Claim, now: datetime) -> Envel
     if claim.kind is NotificationKind.REMINDER and now >= starts_at:
         return None
     message = messages.render_session_notice(user.language, claim.kind, reservation.session)
-    return Envelope(user, message, starts_at)
+    return OutgoingMessage(user, message, starts_at)
 
 
 def send_next_push(services: Services) -> bool:
@@ -114,13 +116,13 @@ def send_next_push(services: Services) -> bool:
         if row is None:
             return False
         claim = Claim(*row)
-        envelope = build_envelope(connection, claim, now)
-        if envelope is None or services.push_sender is None:
+        outgoing = build_outgoing_message(connection, claim, now)
+        if outgoing is None or services.push_sender is None:
             return True
-        push_tokens = tokens.list_push_tokens(connection, envelope.user.id, now)
+        push_tokens = tokens.list_push_tokens(connection, outgoing.user.id, now)
     for push_token in push_tokens:
         try:
-            services.push_sender.send(push_token, *envelope.message)
+            services.push_sender.send(push_token, *outgoing.message)
         except DeliveryError as error:
             logger.warning("push_failed", notification_id=claim.id, reason=str(error))
     return True
@@ -137,16 +139,16 @@ def send_next_email(services: Services) -> bool:
         if row is None:
             return False
         claim = Claim(*row)
-        envelope = build_envelope(connection, claim, now)
+        outgoing = build_outgoing_message(connection, claim, now)
 
     retry_at = None
     # A session can be cancelled after its start; that e-mail gets one attempt.
-    if envelope is not None and not claim.created_at < envelope.retry_until <= now:
+    if outgoing is not None and not claim.created_at < outgoing.retry_until <= now:
         try:
-            services.email_sender.send(envelope.user.email, *envelope.message)
+            services.email_sender.send(outgoing.user.email, *outgoing.message)
         except DeliveryError as error:
             logger.warning("email_failed", notification_id=claim.id, reason=str(error))
-            if now + EMAIL_RETRY_DELAY < envelope.retry_until:
+            if now + EMAIL_RETRY_DELAY < outgoing.retry_until:
                 retry_at = now + EMAIL_RETRY_DELAY
     is_claimed = Notification.id == claim.id
     with services.engine.begin() as connection:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Connection, bindparam, func, select, tuple_
 
 from saff.core.codes import normalize_code
-from saff.core.enums import ACTIVE_STATUSES, ReservationStatus
+from saff.core.enums import ReservationStatus
 from saff.core.models import PrayerSession, Reservation
 from saff.core.paging import NAME_CURSOR, Page, build_page, decode_cursor
 from saff.core.queries import IS_RESERVED, IS_WAITLISTED, RESERVATION_COLUMNS, require_row
@@ -25,8 +25,6 @@ class RosterTotals(NamedTuple):
     checked_in_spots: int
     expected_spots: int
     waitlisted_spots: int
-    active_reservation_count: int
-    waitlisted_count: int
     reservation_count: int
 
 
@@ -43,8 +41,6 @@ GET_TOTALS = (
         sum_spots(Reservation.status == ReservationStatus.CHECKED_IN),
         sum_spots(IS_RESERVED),
         sum_spots(IS_WAITLISTED),
-        func.count().filter(Reservation.status.in_(ACTIVE_STATUSES)),
-        func.count().filter(IS_WAITLISTED),
         func.count(Reservation.id),
     )
     .outerjoin_from(PrayerSession, Reservation)

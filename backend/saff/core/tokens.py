@@ -35,14 +35,14 @@ def issue_token(connection: Connection, user_id: UUID, secret_key: str, now: dat
 def decode_token(token: str, secret_key: str) -> UUID:
     """Verify the signature and return the token's id."""
     try:
-        # PyJWT would read the system clock; `authenticate` checks expiry with the injected one.
+        # PyJWT would read the system clock; `authenticate_token` checks expiry instead.
         claims = jwt.decode(token, secret_key, [ALGORITHM], {"verify_exp": False})
         return UUID(claims["jti"])
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise DomainError(ErrorCode.UNAUTHENTICATED, "The bearer token is invalid.") from error
 
 
-def authenticate(
+def authenticate_token(
     connection: Connection, token_id: UUID, now: datetime, *, lock_user: bool
 ) -> UserRecord:
     """Return the token's user. `lock_user` serializes the writes of that user."""

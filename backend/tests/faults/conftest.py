@@ -25,26 +25,26 @@ def count_other_transactions(engine):
 
 
 @pytest.fixture
-def world(world):
-    world.set_time(datetime.now(UTC).isoformat())
-    yield world
+def harness(harness):
+    harness.set_time(datetime.now(UTC).isoformat())
+    yield harness
     # A killed process's statement runs to its end, with locks that the next test's setup needs.
-    wait_until(lambda: count_other_transactions(world.engine) == 0)
+    wait_until(lambda: count_other_transactions(harness.engine) == 0)
 
 
 @pytest.fixture
-def mosque(world):
+def mosque(harness):
     """A mosque at which it is about noon, so that no test crosses its midnight."""
-    return world.create_mosque(timezone=f"Etc/GMT{world.clock().hour - 12:+d}")
+    return harness.create_mosque(timezone=f"Etc/GMT{harness.clock().hour - 12:+d}")
 
 
 @pytest.fixture
-def create_session(world, mosque):
+def create_session(harness, mosque):
     """By default a session starts in 50 minutes, with booking, waitlist and check-in all open."""
 
     def create(minutes=50, **fields):
-        start = world.clock() + timedelta(minutes=minutes + mosque["utcOffsetMinutes"])
-        return world.create_session(
+        start = harness.clock() + timedelta(minutes=minutes + mosque["utcOffsetMinutes"])
+        return harness.create_session(
             mosque, date=f"{start:%Y-%m-%d}", localTime=f"{start:%H:%M}", **fields
         )
 

@@ -17,8 +17,8 @@ from sqlalchemy import text
 
 from saff.config import Settings
 from tests.support.client import Client
+from tests.support.harness import SECRET_KEY
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
-from tests.support.world import SECRET_KEY
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 TERMINATE_CONNECTIONS = text(

@@ -53,14 +53,14 @@ def has_input(operation):
 
 
 @pytest.fixture
-def send(world, server, mosque, session, route):
+def send(harness, server, mosque, session, route):
     """Call `route` as an operator, with the ids of existing resources."""
-    client = server.build_client(world.operator)
+    client = server.build_client(harness.operator)
     existing_ids = {
         "mosqueId": mosque["id"],
         "sessionId": session["id"],
-        "reservationId": world.operator.reserve(session)["id"],
-        "userId": world.operator.get("/me").json["id"],
+        "reservationId": harness.operator.reserve_spots(session)["id"],
+        "userId": harness.operator.get("/me").json["id"],
     }
 
     def send_request(path_ids=None, **options):

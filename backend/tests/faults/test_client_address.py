@@ -5,7 +5,7 @@ import pytest
 from saff.core import sign_in
 from saff.core.models import SignInCodeRequest
 from saff.core.services import CodeRequestLimits
-from tests.support.world import SECRET_KEY
+from tests.support.harness import SECRET_KEY
 
 
 @pytest.fixture(scope="module")
@@ -14,14 +14,14 @@ def proxied_server(start_server):
         yield server
 
 
-def exhaust_limit(world, ip_address):
+def exhaust_limit(harness, ip_address):
     (limit,) = CodeRequestLimits().per_ip_address
     row = {
         "email_hash": "",
         "ip_address_hash": sign_in.compute_hash(SECRET_KEY, ip_address),
-        "requested_at": world.clock(),
+        "requested_at": harness.clock(),
     }
-    with world.engine.begin() as connection:
+    with harness.engine.begin() as connection:
         connection.execute(SignInCodeRequest.__table__.insert(), [row] * limit.request_count)
 
 
@@ -34,21 +34,21 @@ def request_code(server, headers):
     [{"X-Forwarded-For": "192.0.2.7"}, {"X-Real-IP": "192.0.2.7"}, {"Forwarded": "for=192.0.2.7"}],
     ids=str,
 )
-def test_header_does_not_change_the_address_by_default(world, server, headers):
-    exhaust_limit(world, "127.0.0.1")
+def test_header_does_not_change_the_address_by_default(harness, server, headers):
+    exhaust_limit(harness, "127.0.0.1")
 
     assert request_code(server, headers).status_code == 429
 
 
-def test_clients_behind_a_proxy_have_separate_limits(world, proxied_server):
-    exhaust_limit(world, "127.0.0.1")
-    exhaust_limit(world, "192.0.2.7")
+def test_clients_behind_a_proxy_have_separate_limits(harness, proxied_server):
+    exhaust_limit(harness, "127.0.0.1")
+    exhaust_limit(harness, "192.0.2.7")
 
     assert request_code(proxied_server, {"X-Forwarded-For": "192.0.2.8"}).status_code == 200
 
 
-def test_only_the_address_that_the_proxy_appended_counts(world, proxied_server):
-    exhaust_limit(world, "192.0.2.7")
+def test_only_the_address_that_the_proxy_appended_counts(harness, proxied_server):
+    exhaust_limit(harness, "192.0.2.7")
 
     response = request_code(proxied_server, {"X-Forwarded-For": "192.0.2.8, 192.0.2.7"})
 

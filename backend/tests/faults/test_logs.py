@@ -32,7 +32,7 @@ def test_sign_in_booking_and_check_in_log_no_personal_data(server, smtp_server, 
     client = HttpClient(server.http, token)
     get_json(client.patch("/me", {"displayName": "Maryam", "pushToken": "ios:device"}))
     get_json(client.get("/mosques", **POSITION))
-    reservation = client.reserve(session)
+    reservation = client.reserve_spots(session)
     get_json(client.post(f"/reservations/{reservation['id']}/checkin", POSITION))
 
     log = server.read_log()
@@ -51,7 +51,7 @@ def test_malformed_request_line_is_not_logged(server):
     assert find_leaks(log, EMAIL, COORDINATES[0]) == []
 
 
-@pytest.mark.usefixtures("world")
+@pytest.mark.usefixtures("harness")
 def test_refused_sign_in_email_logs_no_address(start_server, refusing_smtp_server):
     with start_server(SMTP_PORT=refusing_smtp_server.port) as server:
         server.anonymous.post("/auth/code", {"email": EMAIL})
@@ -63,10 +63,10 @@ def test_refused_sign_in_email_logs_no_address(start_server, refusing_smtp_serve
 
 
 def test_failed_notifications_log_no_address_or_token(
-    world, settings, session, refusing_smtp_server, closed_port
+    harness, settings, session, refusing_smtp_server, closed_port
 ):
-    world.sign_in(email=EMAIL, pushToken="ios:device").reserve(session)
-    world.operator.cancel_session(session)
+    harness.sign_in(email=EMAIL, pushToken="ios:device").reserve_spots(session)
+    harness.operator.cancel_session(session)
     failing_senders = {
         "SMTP_PORT": refusing_smtp_server.port,
         "PUSH_RELAY_URL": f"http://127.0.0.1:{closed_port}",

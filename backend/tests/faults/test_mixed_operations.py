@@ -15,17 +15,17 @@ class Operations:
     Each public method takes a `Random`, and returns a response.
     """
 
-    def __init__(self, world, server, mosque, create_session):
-        self._world, self._server, self._mosque = world, server, mosque
+    def __init__(self, harness, server, mosque, create_session):
+        self._harness, self._server, self._mosque = harness, server, mosque
         self._sessions = [
             create_session(minutes, prayer=prayer)
             for prayer in PRAYERS
             for minutes in SESSION_MINUTES
         ]
-        self._users = [server.build_client(world.sign_in()) for _ in range(USER_COUNT)]
-        self._staff = [server.build_client(world.add_staff(mosque, "admin")) for _ in range(4)]
-        self._operator = server.build_client(world.operator)
-        self._bookings = [(self._users[0], self._users[0].reserve(self._sessions[0]))]
+        self._users = [server.build_client(harness.sign_in()) for _ in range(USER_COUNT)]
+        self._staff = [server.build_client(harness.add_staff(mosque, "admin")) for _ in range(4)]
+        self._operator = server.build_client(harness.operator)
+        self._bookings = [(self._users[0], self._users[0].reserve_spots(self._sessions[0]))]
 
     def _book(self, user, response):
         if response.status_code == 201:
@@ -35,7 +35,7 @@ class Operations:
     def _choose_booking(self, random):
         return random.choice(self._bookings[-USER_COUNT:])
 
-    def reserve(self, random):
+    def reserve_spots(self, random):
         user = random.choice(self._users)
         return self._book(user, user.try_reserve(random.choice(self._sessions)))
 
@@ -54,7 +54,7 @@ class Operations:
         ]
         return user.try_change(reservation, sessionId=random.choice(group)["id"])
 
-    def cancel(self, random):
+    def cancel_reservation(self, random):
         user, reservation = self._choose_booking(random)
         return user.try_cancel(reservation)
 
@@ -98,7 +98,7 @@ class Operations:
         index = random.randrange(USER_COUNT)
         user, self._users[index] = (
             self._users[index],
-            self._server.build_client(self._world.sign_in()),
+            self._server.build_client(self._harness.sign_in()),
         )
         return user.delete("/me")
 
@@ -114,11 +114,11 @@ class Operations:
 
 
 WEIGHTS = {
-    Operations.reserve: 12,
+    Operations.reserve_spots: 12,
     Operations.join_waitlist: 12,
     Operations.change_spots: 10,
     Operations.switch_time: 16,
-    Operations.cancel: 14,
+    Operations.cancel_reservation: 14,
     Operations.scan: 3,
     Operations.add_and_remove_walk_in: 3,
     Operations.change_capacity: 5,
@@ -132,9 +132,9 @@ WEIGHTS = {
 
 
 def test_thousands_of_concurrent_operations_end_without_deadlock(
-    world, server, mosque, create_session
+    harness, server, mosque, create_session
 ):
-    operations = Operations(world, server, mosque, create_session)
+    operations = Operations(harness, server, mosque, create_session)
 
     def run_operation(seed):
         random = Random(seed)

@@ -1,4 +1,4 @@
-"""Killed workers and dropped database connections. `world` checks the counters after each test."""
+"""Killed workers and dropped database connections. Each test ends with a check of the counters."""
 
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
@@ -38,10 +38,10 @@ def inject_fault(request, server, engine):
 
 
 @pytest.fixture
-def bookings(world, server, create_session):
+def bookings(harness, server, create_session):
     """One repeatable request for each user, for a session that cannot hold them all."""
     session = create_session(capacity=CAPACITY)
-    clients = [server.build_client(world.sign_in()) for _ in range(USER_COUNT)]
+    clients = [server.build_client(harness.sign_in()) for _ in range(USER_COUNT)]
     return [partial(client.try_reserve, session, key="key") for client in clients]
 
 

@@ -6,18 +6,18 @@ import pytest
 from saff.adapters.smtp import MAX_CONCURRENT_SENDS
 from saff.core.database import POOL_SIZE
 from tests.support.client import get_error
-from tests.support.tcp_servers import serve_dripping, serve_silently
+from tests.support.tcp_servers import serve_silently, serve_slow_response
 from tests.support.waiting import wait_until
 
 APP_TIMEOUT_SECONDS = 10
 
-pytestmark = pytest.mark.usefixtures("world")
+pytestmark = pytest.mark.usefixtures("harness")
 
 
 @pytest.mark.parametrize(
     "serve_stalled_smtp",
-    [serve_silently, partial(serve_dripping, b"220 ")],
-    ids=["silent", "dripping"],
+    [serve_silently, partial(serve_slow_response, b"220 ")],
+    ids=["silent", "slow"],
 )
 def test_sign_in_fails_within_the_timeout_of_the_app(start_server, serve_stalled_smtp):
     with serve_stalled_smtp() as smtp_server, start_server(SMTP_PORT=smtp_server.port) as server:

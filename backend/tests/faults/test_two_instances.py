@@ -23,17 +23,17 @@ def send_concurrently(requests):
         return list(executor.map(try_until_answered, requests))
 
 
-def test_capacity_is_shared(world, servers, create_session):
+def test_capacity_is_shared(harness, servers, create_session):
     session = create_session(capacity=40)
-    clients = [server.build_client(world.sign_in()) for server in servers * 40]
+    clients = [server.build_client(harness.sign_in()) for server in servers * 40]
 
     responses = send_concurrently(partial(client.try_reserve, session) for client in clients)
 
     assert get_outcomes(responses) == ["FULL"] * 40 + ["OK"] * 40
 
 
-def test_group_rule_is_shared(world, servers, session, second_session):
-    users = [world.sign_in() for _ in range(10)]
+def test_group_rule_is_shared(harness, servers, session, second_session):
+    users = [harness.sign_in() for _ in range(10)]
 
     responses = send_concurrently(
         partial(server.build_client(user).try_reserve, target)
@@ -63,7 +63,7 @@ def test_sign_out_on_one_revokes_the_token_on_the_other(servers, worshipper):
     assert get_error(second.get("/me")) == (401, "UNAUTHENTICATED")
 
 
-@pytest.mark.usefixtures("world")
+@pytest.mark.usefixtures("harness")
 def test_failed_codes_on_both_count_toward_one_lock_out(servers):
     email = "maryam@example.com"
     get_json(servers[0].anonymous.post("/auth/code", {"email": email}))

@@ -2,7 +2,7 @@ import pytest
 
 from saff.core.models import Notification
 from tests.faults.processes import run_worker
-from tests.support.tcp_servers import serve_dripping
+from tests.support.tcp_servers import serve_slow_response
 from tests.support.waiting import wait_until
 
 
@@ -12,48 +12,48 @@ def messages(smtp_server):
     return smtp_server.messages
 
 
-def cancel_booked_session(world, session, user_count):
+def cancel_booked_session(harness, session, user_count):
     """Queue a push message and an e-mail for each of `user_count` users, and return the users."""
-    users = [world.sign_in(pushToken=f"ios:{index}") for index in range(user_count)]
+    users = [harness.sign_in(pushToken=f"ios:{index}") for index in range(user_count)]
     for user in users:
-        user.reserve(session)
-    world.operator.cancel_session(session)
+        user.reserve_spots(session)
+    harness.operator.cancel_session(session)
     return users
 
 
-def test_two_workers_send_each_email_once(world, settings, create_session, messages):
+def test_two_workers_send_each_email_once(harness, settings, create_session, messages):
     with run_worker(**settings), run_worker(**settings):
-        users = cancel_booked_session(world, create_session(capacity=40), 40)
+        users = cancel_booked_session(harness, create_session(capacity=40), 40)
 
-        wait_until(lambda: world.count_rows(Notification) == 0)
+        wait_until(lambda: harness.count_rows(Notification) == 0)
 
     assert sorted(message["To"] for message in messages) == sorted(user.email for user in users)
 
 
-def test_worker_resumes_after_its_connections_are_dropped(world, settings, session, messages):
+def test_worker_resumes_after_its_connections_are_dropped(harness, settings, session, messages):
     with run_worker(**settings) as worker:
-        wait_until(lambda: worker.drop_connections(world.engine))
-        (user,) = cancel_booked_session(world, session, 1)
+        wait_until(lambda: worker.drop_connections(harness.engine))
+        (user,) = cancel_booked_session(harness, session, 1)
 
         wait_until(lambda: messages)
 
     assert messages[0]["To"] == user.email
 
 
-def test_dripping_relay_does_not_stop_the_queue(world, settings, session, messages):
-    cancel_booked_session(world, session, 3)
+def test_slow_relay_does_not_stop_the_queue(harness, settings, session, messages):
+    cancel_booked_session(harness, session, 3)
 
     with (
-        serve_dripping(b"HTTP/1.1 200 OK\r\nX-Padding: ") as relay,
+        serve_slow_response(b"HTTP/1.1 200 OK\r\nX-Padding: ") as relay,
         run_worker(**settings, PUSH_RELAY_URL=f"http://127.0.0.1:{relay.port}") as worker,
     ):
         wait_until(lambda: worker.read_log().count("push_failed") == 3)
-        wait_until(lambda: world.count_rows(Notification) == 0)
+        wait_until(lambda: harness.count_rows(Notification) == 0)
 
     assert (relay.connection_count, len(messages)) == (3, 3)
 
 
-@pytest.mark.usefixtures("world")
+@pytest.mark.usefixtures("harness")
 def test_worker_exits_cleanly_on_sigterm(settings):
     with run_worker(**settings) as worker:
         worker.popen.terminate()

@@ -71,7 +71,7 @@ class Client:
         body = {"sessionId": session["id"], "spots": spots, **fields}
         return self.post("/reservations", body, headers=key and {"Idempotency-Key": key})
 
-    def reserve(self, session, spots=1, **fields):
+    def reserve_spots(self, session, spots=1, **fields):
         return get_json(self.try_reserve(session, spots, **fields))
 
     def try_join_waitlist(self, session, spots=1, key=None):
@@ -87,10 +87,10 @@ class Client:
     def try_cancel(self, reservation):
         return self.post(f"/reservations/{reservation['id']}/cancel")
 
-    def cancel(self, reservation):
+    def cancel_reservation(self, reservation):
         return get_json(self.try_cancel(reservation))
 
-    def reload(self, reservation):
+    def reload_reservation(self, reservation):
         return get_json(self.get(f"/reservations/{reservation['id']}"))
 
     def try_scan(self, session, code):

@@ -5,7 +5,7 @@ from email import message_from_bytes, policy
 from socketserver import StreamRequestHandler, ThreadingTCPServer
 from threading import Event, Thread
 
-DRIP_INTERVAL_SECONDS = 0.05
+BYTE_INTERVAL_SECONDS = 0.05
 
 
 class LoopbackServer(ThreadingTCPServer):
@@ -45,11 +45,11 @@ class SilentHandler(StreamRequestHandler):
         self.server.stopped.wait()
 
 
-class DrippingHandler(StreamRequestHandler):
+class SlowResponseHandler(StreamRequestHandler):
     def handle(self):
         with suppress(ConnectionError):
             self.wfile.write(self.server.prefix)
-            while not self.server.stopped.wait(DRIP_INTERVAL_SECONDS):
+            while not self.server.stopped.wait(BYTE_INTERVAL_SECONDS):
                 self.wfile.write(b"x")
 
 
@@ -73,9 +73,9 @@ def serve_silently():
     return serve(SilentHandler)
 
 
-def serve_dripping(prefix):
+def serve_slow_response(prefix):
     """Send `prefix`, then endless single bytes, so that no per-read timeout expires."""
-    return serve(DrippingHandler, prefix=prefix)
+    return serve(SlowResponseHandler, prefix=prefix)
 
 
 def serve_smtp(**replies):

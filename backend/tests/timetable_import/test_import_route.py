@@ -3,7 +3,7 @@ import pytest
 from saff.core import schedule
 from saff.core.models import PrayerSession
 from tests.support.client import get_field_errors, get_json, run_concurrently
-from tests.support.world import SESSION_FIELDS
+from tests.support.harness import SESSION_FIELDS
 
 
 @pytest.fixture
@@ -70,15 +70,15 @@ def test_corrects_a_single_session_and_keeps_its_capacity(import_times, list_sch
 def test_correction_keeps_reservations(import_times, worshipper, reservation):
     import_times("13:45")
 
-    reloaded = worshipper.reload(reservation)
+    reloaded = worshipper.reload_reservation(reservation)
     assert (reloaded["status"], reloaded["session"]["localTime"]) == ("reserved", "13:45")
 
 
-def test_correction_notifies_holders(world, import_times, worshipper, reservation):
+def test_correction_notifies_holders(harness, import_times, worshipper, reservation):
     import_times("13:45")
-    world.run_jobs()
+    harness.run_jobs()
 
-    assert [email["to"] for email in world.emails] == [worshipper.email]
+    assert [email["to"] for email in harness.emails] == [worshipper.email]
 
 
 def test_second_time_is_added_beside_an_equal_session(import_times, session):
@@ -108,17 +108,17 @@ def test_does_not_reinstate_a_cancelled_session(import_times, admin, session):
     assert import_times("13:30") == {"skippedCount": 1}
 
 
-def test_leaves_the_sessions_of_another_mosque(world, import_times):
-    other_session = world.create_session(world.create_mosque(name="Dar al-Huda"))
+def test_leaves_the_sessions_of_another_mosque(harness, import_times):
+    other_session = harness.create_session(harness.create_mosque(name="Dar al-Huda"))
 
     import_times("13:45")
 
-    assert world.reload_session(other_session)["localTime"] == "13:30"
+    assert harness.reload_session(other_session)["localTime"] == "13:30"
 
 
-def test_invalid_entry_saves_nothing(world, try_import):
+def test_invalid_entry_saves_nothing(harness, try_import):
     assert get_field_errors(try_import("13:00", "25:00")) == {"sessions.1.localTime": "invalid"}
-    assert world.count_rows(PrayerSession) == 0
+    assert harness.count_rows(PrayerSession) == 0
 
 
 def test_failure_to_create_undoes_a_correction(monkeypatch, try_import, list_schedule, session):
@@ -131,9 +131,9 @@ def test_failure_to_create_undoes_a_correction(monkeypatch, try_import, list_sch
     assert list_schedule() == [("13:30", 10)]
 
 
-def test_concurrent_imports_leave_one_session(world, try_import):
-    operator = world.operator
+def test_concurrent_imports_leave_one_session(harness, try_import):
+    operator = harness.operator
 
     run_concurrently(lambda: try_import("13:00"), lambda: try_import("13:15", client=operator))
 
-    assert world.count_rows(PrayerSession) == 1
+    assert harness.count_rows(PrayerSession) == 1

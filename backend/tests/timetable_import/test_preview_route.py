@@ -42,14 +42,14 @@ def test_lists_a_new_session(preview):
     ]
 
 
-def test_saves_nothing(world, preview):
+def test_saves_nothing(harness, preview):
     preview(MAGHRIB_CSV)
 
-    assert world.count_rows(PrayerSession) == 0
+    assert harness.count_rows(PrayerSession) == 0
 
 
-def test_changed_session_has_its_previous_time(world, mosque, preview):
-    world.create_session(mosque, prayer="maghrib", date="2027-01-16", localTime="16:20")
+def test_changed_session_has_its_previous_time(harness, mosque, preview):
+    harness.create_session(mosque, prayer="maghrib", date="2027-01-16", localTime="16:20")
 
     sessions = preview(MAGHRIB_CSV)["sessions"]
 
@@ -84,8 +84,8 @@ def test_names_a_prayer_that_has_a_cancelled_session(preview, admin, session):
     assert sessions[0]["skipReason"] == "cancelled_session"
 
 
-def test_names_a_session_that_has_started(world, preview, session):
-    world.set_minutes_from_start(session, 5)
+def test_names_a_session_that_has_started(harness, preview, session):
+    harness.set_minutes_from_start(session, 5)
 
     sessions = preview("Date,Jumuah\n2027-01-15,2:00")["sessions"]
 
@@ -128,9 +128,9 @@ def test_applies_jumuah_times(preview):
     [("dhuhr", "Jumuah", 1), ("jumuah", "Dhuhr", 1), ("dhuhr", "Dhuhr", 0)],
 )
 def test_counts_fridays_with_both_dhuhr_and_jumuah(
-    world, mosque, preview, scheduled_prayer, header, expected_count
+    harness, mosque, preview, scheduled_prayer, header, expected_count
 ):
-    world.create_session(mosque, prayer=scheduled_prayer)
+    harness.create_session(mosque, prayer=scheduled_prayer)
 
     assert preview(f"Date,{header}\n2027-01-15,1:00")["middayOverlapCount"] == expected_count
 

@@ -20,8 +20,6 @@ class RosterTotals(ResponseModel):
     expected_spots: int
     spots_left: int
     waitlisted_spots: int
-    active_reservation_count: int
-    waitlisted_count: int
     reservation_count: int
     revision: int
 

@@ -41,7 +41,7 @@ class RefusingSender:
         self.sender.send(recipient, title, body)
 
 
-class World:
+class Harness:
     """The application on a frozen clock with recording senders, and builders for test data."""
 
     def __init__(self, engine):
@@ -106,7 +106,7 @@ class World:
     def book_spots(self, session, spots):
         """Book `spots` for new users, in parties of up to five."""
         for booked_spots in range(0, spots, 5):
-            self.sign_in().reserve(session, min(5, spots - booked_spots))
+            self.sign_in().reserve_spots(session, min(5, spots - booked_spots))
 
     def reload_session(self, session):
         return get_json(self.operator.get(f"/sessions/{session['id']}"))
