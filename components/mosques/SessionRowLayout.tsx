@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { PrayerSession } from '@/lib/api/schema';
 import { getZoneLabel } from '@/lib/format';
 
+const PRAYER_COLUMN_WIDTH = 72;
 const LAST_COLUMN_MIN_WIDTH = 80;
 const MARKER_WIDTH = 3;
 
@@ -37,6 +38,7 @@ export const SessionRowLayout = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const zoneLabel = getZoneLabel(session);
   const variant = isGreyed ? 'body' : 'headline';
   const color = isGreyed ? 'textSecondary' : 'text';
@@ -53,7 +55,7 @@ export const SessionRowLayout = ({
       ]}
     >
       {isHighlighted && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
-      <View style={styles.prayer}>
+      <View style={{ flexGrow: 1, flexBasis: PRAYER_COLUMN_WIDTH * fontScale }}>
         <AppText variant={variant} color={color}>
           {t(`common.prayer.${session.prayer}`)}
         </AppText>
@@ -94,8 +96,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   marker: { position: 'absolute', start: 0, top: 0, bottom: 0, width: MARKER_WIDTH },
-  prayer: { flexGrow: 1, flexBasis: '28%' },
   time: { alignItems: 'flex-end' },
   cancelled: { textDecorationLine: 'line-through' },
-  lastColumn: { minWidth: LAST_COLUMN_MIN_WIDTH, alignItems: 'flex-end', gap: spacing.xs },
+  lastColumn: {
+    marginStart: 'auto',
+    minWidth: LAST_COLUMN_MIN_WIDTH,
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+  },
 });

@@ -22,7 +22,8 @@ export const OfflineBanner = ({ query }: OfflineBannerProps) => {
   const { t } = useTranslation();
   const { formatDeviceTime } = useFormatter();
   const isOffline = useIsOffline();
-  const time = useClockSelector((now) => formatDeviceTime(query.dataUpdatedAt, now));
+  // react-query stamps its data with the uncorrected device clock.
+  const time = useClockSelector(() => formatDeviceTime(query.dataUpdatedAt, Date.now()));
 
   if (query.dataUpdatedAt === 0) {
     return null;

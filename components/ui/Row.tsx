@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/theme';
+
+/** Above this text size, the value goes under the title instead of beside it. */
+const INLINE_VALUE_MAX_FONT_SCALE = 1.3;
 
 interface RowProps {
   title: string;
@@ -31,6 +34,18 @@ export const Row = ({
   trailing = onPress && <Icon name="chevron-forward" color="textSecondary" />,
   children,
 }: RowProps) => {
+  const isValueInline = useWindowDimensions().fontScale <= INLINE_VALUE_MAX_FONT_SCALE;
+  const valueText = value && (
+    <AppText
+      variant="subhead"
+      color="textSecondary"
+      numberOfLines={2}
+      style={isValueInline && styles.value}
+    >
+      {value}
+    </AppText>
+  );
+
   const content = (
     <>
       {leading}
@@ -43,13 +58,10 @@ export const Row = ({
             {subtitle}
           </AppText>
         )}
+        {!isValueInline && valueText}
         {children}
       </View>
-      {value && (
-        <AppText variant="subhead" color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {isValueInline && valueText}
       {trailing}
     </>
   );
