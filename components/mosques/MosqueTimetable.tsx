@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Sky } from '@/components/brand/Sky';
-import { Countdown } from '@/components/mosques/Countdown';
 import { DateStrip } from '@/components/mosques/DateStrip';
 import { SessionRow } from '@/components/mosques/SessionRow';
+import { TimetableHero } from '@/components/mosques/TimetableHero';
 import { Screen, useBottomPadding } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
@@ -30,8 +30,6 @@ import { BOOKABLE_DAY_COUNT, getMosqueToday, listDates } from '@/lib/localDate';
 import { findNextSession, prayerSkies, selectDaySessions } from '@/lib/timetable';
 
 const SKY_HEIGHT = 400;
-/** Holds the countdown's height while the timetable loads, so that the rows do not jump. */
-const HERO_MIN_HEIGHT = 144;
 
 interface MosqueTimetableProps {
   mosque: Mosque;
@@ -40,7 +38,7 @@ interface MosqueTimetableProps {
 
 export const MosqueTimetable = ({ mosque, refetchMosque }: MosqueTimetableProps) => {
   const { t } = useTranslation();
-  const { formatDate, formatHijriDate, joinDetails } = useFormatter();
+  const { formatDate } = useFormatter();
   const clock = useClock();
   const isOffline = useIsOffline();
   const query = useTimetable(mosque.id);
@@ -62,17 +60,13 @@ export const MosqueTimetable = ({ mosque, refetchMosque }: MosqueTimetableProps)
 
   const header = (
     <View style={styles.header}>
-      <View style={[styles.hero, query.isLoading && styles.loadingHero]}>
-        {nextSession && <Countdown session={nextSession} />}
-        {query.data && !nextSession && (
-          <AppText variant="titleLight" color="textOnSky" isCentered>
-            {t('timetable.noUpcomingTimes')}
-          </AppText>
-        )}
-        <AppText variant="subhead" color="textOnSky" isCentered>
-          {joinDetails(formatDate(date, 'long'), formatHijriDate(date, mosque.hijriOffsetDays))}
-        </AppText>
-      </View>
+      <TimetableHero
+        date={date}
+        today={today}
+        hijriOffsetDays={mosque.hijriOffsetDays}
+        nextSession={nextSession}
+        isLoaded={query.data !== undefined}
+      />
       <DateStrip
         dates={listDates(today, BOOKABLE_DAY_COUNT)}
         today={today}
@@ -149,12 +143,5 @@ export const MosqueTimetable = ({ mosque, refetchMosque }: MosqueTimetableProps)
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  loadingHero: { minHeight: HERO_MIN_HEIGHT },
-  hero: {
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-    marginBottom: spacing.md,
-  },
   footnote: { padding: spacing.md },
 });

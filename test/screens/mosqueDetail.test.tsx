@@ -154,6 +154,15 @@ describe('date picker', () => {
     expect(screen.queryByText('1:30 PM')).not.toBeOnTheScreen();
   });
 
+  test("another day does not show today's countdown", async () => {
+    await openMosque((await data.createSession()).mosque);
+    await screen.findByText('1 h 30 min');
+
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Saturday 16 January' }));
+
+    expect(screen.queryByText('1 h 30 min')).not.toBeOnTheScreen();
+  });
+
   test('an empty day leads to the next day with times', async () => {
     const { mosque } = await data.createSession({ date: '2027-01-22' });
     await openMosque(mosque);
